@@ -1,0 +1,20 @@
+import type { RxJsonSchema } from 'rxdb';
+
+import { ID_FIELD, INSTANT_FIELD } from './fields';
+import type { Recommendation } from '../../domain/drinks/schema';
+
+export const RECOMMENDATION_SCHEMA: RxJsonSchema<Recommendation> = {
+  version: 0,
+  type: 'object',
+  primaryKey: 'id',
+  properties: {
+    id: ID_FIELD,
+    mood: { type: 'string' },
+    goal: { type: 'string' },
+    timeOfDay: { type: 'string' },
+    createdAt: INSTANT_FIELD,
+    results: { type: 'array', items: { type: 'object' } },
+  },
+  required: ['id', 'createdAt'],
+  indexes: ['createdAt'],
+};
