@@ -1,5 +1,6 @@
-import type { RxCollection, RxJsonSchema } from 'rxdb';
+import type { RxCollection } from 'rxdb/plugins/core';
 
+import { defineCollection, type CollectionDefinition } from './collection-definition';
 import { ACTIVE_BREW_SCHEMA } from './schemas/active-brews';
 import { BEAN_SCHEMA } from './schemas/beans';
 import { BREW_SESSION_SCHEMA } from './schemas/brew-sessions';
@@ -12,22 +13,25 @@ import { RECOMMENDATION_SCHEMA } from './schemas/recommendations';
 import { SETTINGS_SCHEMA } from './schemas/settings';
 
 export const COLLECTION_DEFINITIONS = {
-  activeBrews: { schema: ACTIVE_BREW_SCHEMA, migrationStrategies: {} },
-  beans: { schema: BEAN_SCHEMA, migrationStrategies: {} },
-  brewSessions: { schema: BREW_SESSION_SCHEMA, migrationStrategies: {} },
-  brewSetups: { schema: BREW_SETUP_SCHEMA, migrationStrategies: {} },
-  favourites: { schema: FAVOURITE_SCHEMA, migrationStrategies: {} },
-  intakes: { schema: INTAKE_SCHEMA, migrationStrategies: {} },
-  myDrinks: { schema: MY_DRINK_SCHEMA, migrationStrategies: {} },
-  recipes: { schema: RECIPE_SCHEMA, migrationStrategies: {} },
-  recommendations: { schema: RECOMMENDATION_SCHEMA, migrationStrategies: {} },
-  settings: { schema: SETTINGS_SCHEMA, migrationStrategies: {} },
+  activeBrews: defineCollection(ACTIVE_BREW_SCHEMA, { timeField: 'createdAt' }),
+  beans: defineCollection(BEAN_SCHEMA, { timeField: 'createdAt' }),
+  brewSessions: defineCollection(BREW_SESSION_SCHEMA, {
+    timeField: 'finishedAt',
+    filterFields: ['recipeId', 'beanId'],
+  }),
+  brewSetups: defineCollection(BREW_SETUP_SCHEMA, { timeField: 'updatedAt' }),
+  favourites: defineCollection(FAVOURITE_SCHEMA, { timeField: 'createdAt' }),
+  intakes: defineCollection(INTAKE_SCHEMA, { timeField: 'takenAt' }),
+  myDrinks: defineCollection(MY_DRINK_SCHEMA, { timeField: 'createdAt' }),
+  recipes: defineCollection(RECIPE_SCHEMA, { timeField: 'createdAt' }),
+  recommendations: defineCollection(RECOMMENDATION_SCHEMA, { timeField: 'createdAt' }),
+  settings: defineCollection(SETTINGS_SCHEMA, { timeField: 'updatedAt' }),
 };
 
 type Definitions = typeof COLLECTION_DEFINITIONS;
 
 export type Collections = {
-  [Name in keyof Definitions]: Definitions[Name]['schema'] extends RxJsonSchema<infer T>
+  [Name in keyof Definitions]: Definitions[Name] extends CollectionDefinition<infer T>
     ? RxCollection<T>
     : never;
 };

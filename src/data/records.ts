@@ -1,9 +1,15 @@
-import type { MangoQuery, RxCollection, RxDocument } from 'rxdb';
+import { uniqBy } from 'es-toolkit/array';
+import type { RxCollection, RxDocument } from 'rxdb/plugins/core';
 import { combineLatest, map, type Observable } from 'rxjs';
 
 import type { Store } from './store';
+import { buildTimeQuery, getDocumentTime, omitReversedTime, type TimeQuery } from './time-index';
+import type { BrewSession } from '../domain/brew/session-schema';
 import type { EditableRecord } from '../domain/record-schema';
-import { MAX_INSTANT, type Instant } from '../domain/time';
+import type { Instant } from '../domain/time';
+
+/** Only brew sessions declare `filterFields`. */
+type RecordFilter<T> = T extends BrewSession ? { recipeId: string } | { beanId: string } : never;
 
 const PAGE_SIZE = 50;
 
@@ -11,7 +17,9 @@ const PAGE_SIZE = 50;
 const recordsByDocument = new WeakMap<object, unknown>();
 
 export function toRecord<T>(document: RxDocument<T>): T {
-  if (!recordsByDocument.has(document)) recordsByDocument.set(document, document.toJSON());
+  if (!recordsByDocument.has(document)) {
+    recordsByDocument.set(document, omitReversedTime(document.toJSON() as object));
+  }
   return recordsByDocument.get(document) as T;
 }
 
@@ -42,15 +50,38 @@ export async function removeRecord<T>(collection: RxCollection<T>, id: string): 
   await document?.incrementalRemove();
 }
 
+export async function findRecord<T>(collection: RxCollection<T>, id: string): Promise<T | null> {
+  const document = await collection.findOne(id).exec();
+  return document && toRecord<T>(document);
+}
+
 export function observeRecord<T>(collection: RxCollection<T>, id: string): Observable<T | null> {
   return collection.findOne(id).$.pipe(map((document) => document && toRecord<T>(document)));
 }
 
-export function observeRecords<T>(
+function observeQuery<T>(collection: RxCollection<T>, query: TimeQuery): Observable<T[]> {
+  return collection
+    .find(buildTimeQuery<T>(query))
+    .$.pipe(map((documents) => documents.map(toRecord<T>)));
+}
+
+/** The `limit` newest records by the collection's time field, newest first. */
+export function observeNewest<T>(
   collection: RxCollection<T>,
-  query: MangoQuery<NoInfer<T>>,
+  limit: number,
+  filter?: RecordFilter<NoInfer<T>>,
 ): Observable<T[]> {
-  return collection.find(query).$.pipe(map((documents) => documents.map(toRecord<T>)));
+  return observeQuery(collection, { limit, filter });
+}
+
+/** The records whose time field is at least `from` and less than `before`, newest first. */
+export function observeRange<T>(
+  collection: RxCollection<T>,
+  from: Instant,
+  before: Instant,
+  filter?: RecordFilter<NoInfer<T>>,
+): Observable<T[]> {
+  return observeQuery(collection, { from, before, filter });
 }
 
 export interface Pages<T> {
@@ -60,27 +91,30 @@ export interface Pages<T> {
 }
 
 /**
- * Keyset pagination, newest first, on the indexed `field`. Each of the descending `cursors` closes
- * one live page, and a last page of `PAGE_SIZE` follows them, so loading more reads only new rows.
+ * Keyset pagination, newest first. Each of the descending `cursors` closes one live page, which
+ * includes every record at that instant. A last page of `PAGE_SIZE` follows them.
  */
-export function observePages<Field extends string, T extends Record<Field, Instant>>(
+export function observePages<T>(
   collection: RxCollection<T>,
-  field: Field,
   cursors: readonly Instant[],
 ): Observable<Pages<T>> {
-  const pages = [MAX_INSTANT, ...cursors].map((upperBound, index) => {
-    const lowerBound = cursors[index];
-    const query = {
-      selector: { [field]: { $gte: lowerBound ?? 0, $lt: upperBound } },
-      sort: [{ [field]: 'desc' }, { [collection.schema.primaryPath]: 'desc' }],
-      ...(lowerBound === undefined && { limit: PAGE_SIZE }),
-    };
-    return observeRecords(collection, query as MangoQuery<T>);
-  });
-  return combineLatest(pages).pipe(
-    map((pageRecords) => ({
-      records: pageRecords.flat(),
-      nextCursor: pageRecords.at(-1)?.[PAGE_SIZE - 1]?.[field] ?? null,
-    })),
+  const closedPages = cursors.map((from, index) =>
+    observeQuery(collection, { from, before: cursors[index - 1] }),
+  );
+  const lastPage = collection.find(
+    buildTimeQuery<T>({ before: cursors.at(-1), limit: PAGE_SIZE }),
+  ).$;
+  const primaryKey = collection.schema.primaryPath as keyof T;
+
+  return combineLatest([lastPage, ...closedPages]).pipe(
+    map(([lastDocuments, ...closedRecords]) => {
+      const records = [...closedRecords.flat(), ...lastDocuments.map(toRecord<T>)];
+      const cursorDocument = lastDocuments[PAGE_SIZE - 1];
+      return {
+        // Pages emit one at a time, so a record whose time was edited is briefly in two of them.
+        records: uniqBy(records, (record) => record[primaryKey]),
+        nextCursor: cursorDocument ? getDocumentTime(cursorDocument) : null,
+      };
+    }),
   );
 }

@@ -1,4 +1,4 @@
-import type { RxJsonSchema } from 'rxdb';
+import type { RxJsonSchema } from 'rxdb/plugins/core';
 
 import { EDITABLE_RECORD_FIELDS } from './fields';
 import type { ActiveBrew } from '../../domain/brew/active-brew';
@@ -14,5 +14,4 @@ export const ACTIVE_BREW_SCHEMA: RxJsonSchema<ActiveBrew> = {
     parameters: { type: 'object' },
   },
   required: ['id', 'createdAt'],
-  indexes: ['createdAt'],
 };

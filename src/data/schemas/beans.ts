@@ -1,4 +1,4 @@
-import type { RxJsonSchema } from 'rxdb';
+import type { RxJsonSchema } from 'rxdb/plugins/core';
 
 import { EDITABLE_RECORD_FIELDS } from './fields';
 import type { Bean } from '../../domain/brew/session-schema';
@@ -16,5 +16,4 @@ export const BEAN_SCHEMA: RxJsonSchema<Bean> = {
     bagWeightG: { type: ['number', 'null'] },
   },
   required: ['id', 'createdAt'],
-  indexes: ['createdAt'],
 };

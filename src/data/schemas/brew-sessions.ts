@@ -1,4 +1,4 @@
-import type { RxJsonSchema } from 'rxdb';
+import type { RxJsonSchema } from 'rxdb/plugins/core';
 
 import { ID_FIELD, INSTANT_FIELD } from './fields';
 import type { BrewSession } from '../../domain/brew/session-schema';
@@ -31,5 +31,4 @@ export const BREW_SESSION_SCHEMA: RxJsonSchema<BrewSession> = {
     strength: { type: ['string', 'null'] },
   },
   required: ['id', 'finishedAt', 'recipeId', 'beanId'],
-  indexes: ['finishedAt', ['recipeId', 'finishedAt'], ['beanId', 'finishedAt']],
 };

@@ -1,4 +1,4 @@
-import type { RxJsonSchema } from 'rxdb';
+import type { RxJsonSchema } from 'rxdb/plugins/core';
 
 import { ID_FIELD, INSTANT_FIELD } from './fields';
 import type { BrewSetup } from '../../domain/brew/setup-schema';
@@ -17,5 +17,4 @@ export const BREW_SETUP_SCHEMA: RxJsonSchema<BrewSetup> = {
     updatedAt: INSTANT_FIELD,
   },
   required: ['recipeId', 'updatedAt'],
-  indexes: ['updatedAt'],
 };

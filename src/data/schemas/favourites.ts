@@ -1,4 +1,4 @@
-import type { RxJsonSchema } from 'rxdb';
+import type { RxJsonSchema } from 'rxdb/plugins/core';
 
 import { ID_FIELD, INSTANT_FIELD } from './fields';
 import type { Favourite } from '../../domain/drinks/schema';
@@ -14,5 +14,4 @@ export const FAVOURITE_SCHEMA: RxJsonSchema<Favourite> = {
     createdAt: INSTANT_FIELD,
   },
   required: ['drinkId', 'createdAt'],
-  indexes: ['createdAt'],
 };

@@ -1,4 +1,4 @@
-import type { RxJsonSchema } from 'rxdb';
+import type { RxJsonSchema } from 'rxdb/plugins/core';
 
 import { EDITABLE_RECORD_FIELDS, INSTANT_FIELD } from './fields';
 import type { Intake } from '../../domain/caffeine/schema';
@@ -17,5 +17,4 @@ export const INTAKE_SCHEMA: RxJsonSchema<Intake> = {
     sipMinutes: { type: 'number' },
   },
   required: ['id', 'takenAt'],
-  indexes: ['takenAt'],
 };

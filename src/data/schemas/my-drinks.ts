@@ -1,4 +1,4 @@
-import type { RxJsonSchema } from 'rxdb';
+import type { RxJsonSchema } from 'rxdb/plugins/core';
 
 import { EDITABLE_RECORD_FIELDS } from './fields';
 import type { MyDrink } from '../../domain/caffeine/schema';
@@ -14,5 +14,4 @@ export const MY_DRINK_SCHEMA: RxJsonSchema<MyDrink> = {
     volumeMl: { type: ['number', 'null'] },
   },
   required: ['id', 'createdAt'],
-  indexes: ['createdAt'],
 };

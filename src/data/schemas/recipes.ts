@@ -1,4 +1,4 @@
-import type { RxJsonSchema } from 'rxdb';
+import type { RxJsonSchema } from 'rxdb/plugins/core';
 
 import { EDITABLE_RECORD_FIELDS } from './fields';
 import type { UserRecipe } from '../../domain/brew/recipe-schema';
@@ -28,5 +28,4 @@ export const RECIPE_SCHEMA: RxJsonSchema<UserRecipe> = {
     steps: { type: 'array', items: { type: 'object' } },
   },
   required: ['id', 'createdAt'],
-  indexes: ['createdAt'],
 };

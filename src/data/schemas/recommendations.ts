@@ -1,4 +1,4 @@
-import type { RxJsonSchema } from 'rxdb';
+import type { RxJsonSchema } from 'rxdb/plugins/core';
 
 import { ID_FIELD, INSTANT_FIELD } from './fields';
 import type { Recommendation } from '../../domain/drinks/schema';
@@ -16,5 +16,4 @@ export const RECOMMENDATION_SCHEMA: RxJsonSchema<Recommendation> = {
     results: { type: 'array', items: { type: 'object' } },
   },
   required: ['id', 'createdAt'],
-  indexes: ['createdAt'],
 };

@@ -1,4 +1,4 @@
-import type { RxJsonSchema } from 'rxdb';
+import type { RxJsonSchema } from 'rxdb/plugins/core';
 
 import { ID_FIELD, INSTANT_FIELD } from './fields';
 import { DEFAULT_SETTINGS } from '../../domain/settings/defaults';
@@ -27,5 +27,5 @@ export const SETTINGS_SCHEMA: RxJsonSchema<Settings & { id: string }> = {
     schemaVersion: { type: 'integer' },
     updatedAt: INSTANT_FIELD,
   },
-  required: ['id'],
+  required: ['id', 'updatedAt'],
 };

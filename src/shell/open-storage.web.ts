@@ -1,0 +1,8 @@
+import { getRxStorageDexie } from 'rxdb/plugins/storage-dexie';
+
+import type { StorageBackend } from '../domain/storage';
+
+/** IndexedDB, because expo-sqlite's web build fails in a second tab. */
+export async function openStorage(): Promise<StorageBackend> {
+  return { storage: getRxStorageDexie(), multiInstance: true };
+}
