@@ -3,6 +3,7 @@ import { clamp, round } from 'es-toolkit/math';
 
 import {
   type Direction,
+  findFault,
   getActualRatio,
   getGrindVerdict,
   getRatioVerdict,
@@ -14,11 +15,11 @@ import type { BrewSession } from './session-schema';
 const INITIAL_STEP_CLICKS = 3;
 const FINEST_SETTING = 0;
 
-/** A grinder's range is unknown, so this much travel with an unchanged verdict is its limit. */
+/** A grinder's range is unknown, so this much travel with an unchanged taste is its limit. */
 const MAX_TRAVEL_CLICKS = 9;
 
 /** A whole point would be two thirds of espresso's range. */
-const INITIAL_RATIO_STEP = { totalWater: 1, beverageOut: 0.3 };
+const INITIAL_RATIO_STEP = { totalWater: 1, beverageOut: 0.5 };
 const MIN_RATIO_STEP = 0.1;
 
 const TEMP_STEP_C = 2;
@@ -37,10 +38,15 @@ export type Adjustment = { direction: Direction; isReversal: boolean } & (
   | { parameter: 'ratio' | 'tempC'; value: number }
 );
 
-/** Clicks moved in `direction` over the consecutive sessions that all needed that direction. */
+/**
+ * Clicks moved in `direction` without changing the taste. Shot-time faults do not count: the time
+ * shows that the grind is still wrong, however far it has moved.
+ */
 function getTravelClicks({ latest, earlier }: BrewHistory, direction: Direction): number {
+  const fault = findFault(latest);
+  if (fault !== 'sour' && fault !== 'bitter') return 0;
   const judged = earlier.filter((session) => getGrindVerdict(session) !== null);
-  const unchanged = takeWhile(judged, (session) => getGrindVerdict(session) === direction);
+  const unchanged = takeWhile(judged, (session) => findFault(session) === fault);
   // Without a `grinderSetting`, assume that each earlier suggestion was followed.
   if (latest.grinderSetting === null) return unchanged.length * INITIAL_STEP_CLICKS;
   const settings = unchanged.map((session) => session.grinderSetting);

@@ -2,8 +2,10 @@ import { round } from 'es-toolkit/math';
 import { capitalize } from 'es-toolkit/string';
 
 import { formatCount } from '../formatters';
+import { isYieldBased } from './amounts';
 import type { Adjustment } from './coach-adjustments';
 import { type Fault, getActualRatio, getPlannedShotSeconds } from './coach-diagnosis';
+import { formatRatio } from './format';
 import type { BrewSession } from './session-schema';
 import type { BrewParameters } from './setup-schema';
 
@@ -52,7 +54,7 @@ function describeAction({ parameter, direction }: Adjustment, session: BrewSessi
   const isIncrease = direction > 0;
   if (parameter === 'grinderSetting') return `grind a little ${isIncrease ? 'coarser' : 'finer'}`;
   if (parameter === 'tempC') return `use ${isIncrease ? 'hotter' : 'cooler'} water`;
-  return session.recipe.ratioBasis === 'beverageOut'
+  return isYieldBased(session.recipe)
     ? `pull a ${isIncrease ? 'longer' : 'shorter'} shot`
     : `use a little ${isIncrease ? 'more' : 'less'} water`;
 }
@@ -63,7 +65,7 @@ function describeAmount(adjustment: Adjustment, session: BrewSession): string {
     case 'grinderSetting':
       return `Go ${formatCount(adjustment.clicks, 'click')} ${isIncrease ? 'coarser' : 'finer'}.`;
     case 'ratio':
-      return `Try 1:${round(adjustment.value, 1)} instead of 1:${round(getActualRatio(session), 1)}.`;
+      return `Try ${formatRatio(adjustment.value)} instead of ${formatRatio(getActualRatio(session))}.`;
     case 'tempC':
       return isIncrease ? 'Hotter water draws out more.' : 'Cooler water draws out less.';
   }
@@ -78,7 +80,9 @@ function describeChoice(fault: Fault, adjustment: Adjustment): string | null {
   if (!isStrengthFault && adjustment.parameter !== 'grinderSetting') {
     return 'The grind has done what it can.';
   }
-  return adjustment.isReversal ? 'An earlier cup was off the other way, so aim in between.' : null;
+  return adjustment.isReversal
+    ? 'An earlier cup was off the other way, so keep the step small.'
+    : null;
 }
 
 export function createChangeAdvice(

@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit/math';
 
+import { isYieldBased } from './amounts';
 import type { Recipe } from './recipe-schema';
 import type { BrewSession } from './session-schema';
 
@@ -28,7 +29,8 @@ export function getPlannedShotSeconds({ steps }: Recipe): number {
 
 /** Returns `null` for a shot that was on time or not timed, and for any other method. */
 function getShotFault(session: BrewSession): 'fast' | 'slow' | null {
-  if (session.method !== 'espresso' || session.brewSeconds < MIN_MEASURED_SHOT_SECONDS) return null;
+  const isShot = session.method === 'espresso' && isYieldBased(session.recipe);
+  if (!isShot || session.brewSeconds < MIN_MEASURED_SHOT_SECONDS) return null;
   const plannedSeconds = getPlannedShotSeconds(session.recipe);
   const toleranceSeconds = Math.round(plannedSeconds * SHOT_TOLERANCE_FRACTION);
   const errorSeconds = Math.round(session.brewSeconds) - plannedSeconds;

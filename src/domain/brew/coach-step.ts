@@ -1,3 +1,5 @@
+import { round } from 'es-toolkit/math';
+
 import type { Direction, Verdict } from './coach-diagnosis';
 
 /** One parameter's value in one session, and the verdict on it. */
@@ -26,8 +28,9 @@ export function calculateStep(
   if (!bound) return { size: initialSize, isReversal: false };
 
   const isReversal = bound.verdict !== 0;
-  const distance = value === null || bound.value === null ? 0 : (bound.value - value) * direction;
-  // The bound's value is unknown or not in `direction`, but the changed verdict implies a near miss.
+  const distance =
+    value === null || bound.value === null ? 0 : round((bound.value - value) * direction, 2);
+  // Bisection needs a known `bound.value` that lies in `direction`.
   if (distance <= 0) return { size: initialSize / 2, isReversal };
   return { size: Math.min(initialSize, isReversal ? distance / 2 : distance), isReversal };
 }
