@@ -12,6 +12,10 @@ const vesselSchema = z.enum([
   'bowl',
   'gourd',
   'carafe',
+  'frenchPress',
+  'aeropress',
+  'mokaPot',
+  'shotGlass',
   'coupe',
   'smallGlass',
   'tumbler',
@@ -39,6 +43,7 @@ const ingredientSchema = z.enum([
   'condensedMilk',
   'goldenMilk',
   'chocolate',
+  'chocolateMilk',
   'caramel',
   'honey',
   'blackTea',
@@ -62,6 +67,7 @@ const decorationSchema = z.enum([
   'ice',
   'bubbles',
   'straw',
+  'bombilla',
   'heart',
   'tulip',
   'dusting',
@@ -85,7 +91,10 @@ export const artSchema = z.object({
   decorations: z.array(decorationSchema),
 });
 
-/** Quantities keyed by the id of a rate in `content/caffeine-rates.json`, in that rate's unit. */
+/**
+ * Quantities keyed by the id of a rate in `content/caffeine-rates.json`, in that rate's unit.
+ * Values are optional because TypeScript infers absent keys of imported JSON as `undefined`.
+ */
 export const basisSchema = z.record(idSchema, z.number().positive().optional());
 
 const weightSchema = z.number().min(0).max(1).multipleOf(0.01);

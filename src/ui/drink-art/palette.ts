@@ -17,7 +17,7 @@ export const INGREDIENTS: Record<Ingredient, IngredientStyle> = {
   decafCoffee: { label: 'Decaf coffee', color: '#8E5630', surfaceColor: '#B27A4B' },
   coldBrew: { label: 'Cold brew', color: '#5A2B14', surfaceColor: '#8A4C25' },
   coffeeFoam: { label: 'Coffee foam', color: '#D3A672', surfaceColor: '#E6C499' },
-  water: { label: 'Water', color: '#C3DFE6', surfaceColor: '#DDEFF2' },
+  water: { label: 'Water', color: '#CBDDDC', surfaceColor: '#DDEFF2' },
   tonic: { label: 'Tonic water', color: '#E9DFAE', surfaceColor: '#F4EECD' },
   milk: { label: 'Milk', color: '#F5E4C8', surfaceColor: '#FBF1DF' },
   steamedMilk: { label: 'Steamed milk', color: '#EDD2A8', surfaceColor: '#F7E7CB' },
@@ -27,6 +27,7 @@ export const INGREDIENTS: Record<Ingredient, IngredientStyle> = {
   condensedMilk: { label: 'Condensed milk', color: '#F6DFA4', surfaceColor: '#FAECC5' },
   goldenMilk: { label: 'Spiced milk', color: '#F2BC45', surfaceColor: '#F8D783' },
   chocolate: { label: 'Chocolate', color: '#83452F', surfaceColor: '#A5664B' },
+  chocolateMilk: { label: 'Chocolate milk', color: '#9A5E42', surfaceColor: '#BC8665' },
   caramel: { label: 'Caramel', color: '#CE802B', surfaceColor: '#E2A455' },
   honey: { label: 'Honey', color: '#DC9420', surfaceColor: '#F0BE5A' },
   blackTea: { label: 'Black tea', color: '#AE5620', surfaceColor: '#CF7D3C' },
@@ -45,6 +46,8 @@ export const INGREDIENTS: Record<Ingredient, IngredientStyle> = {
   tablet: { label: 'Tablet', color: '#FFF7E8', surfaceColor: '#FFFBF2' },
 };
 
+export const HIGHLIGHT_COLOR = '#FFFFFF59';
+
 const FINISH_COLORS: Record<Art['finish'], { light: string; dark: string }> = {
   glass: { light: '#EDF4F3', dark: '#3D3A37' },
   ivory: { light: '#F1E6D4', dark: '#A8967F' },
@@ -56,4 +59,12 @@ const FINISH_COLORS: Record<Art['finish'], { light: string; dark: string }> = {
 
 export function getFinishColor(finish: Art['finish'], isDark: boolean): string {
   return FINISH_COLORS[finish][isDark ? 'dark' : 'light'];
+}
+
+/** The top layer's colour from above. Latte art is white on crema, or on matcha. */
+export function getSurfaceColor({ layers, decorations }: Art): string {
+  const hasLatteArt = decorations.includes('heart') || decorations.includes('tulip');
+  const topIngredient = layers.at(-1)?.ingredient ?? 'water';
+  const showsCrema = hasLatteArt && topIngredient !== 'matcha';
+  return INGREDIENTS[showsCrema ? 'espresso' : topIngredient].surfaceColor;
 }

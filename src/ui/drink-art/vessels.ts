@@ -1,31 +1,5 @@
+import type { Vessel } from './geometry';
 import type { Art } from '../../domain/drinks/drink-schema';
-
-/** All coordinates are in a square view box of this size. Vessels are centred on `CENTER_X`. */
-export const VIEW_BOX_SIZE = 100;
-export const CENTER_X = 50;
-
-/** Height over width of a horizontal circle, as seen from slightly above. */
-export const PERSPECTIVE = 0.26;
-
-export interface Vessel {
-  /** The silhouette, which also clips the layers. It is left open where `rim` closes it. */
-  body: string;
-  /** The opening. A closed container has none. */
-  rim?: { y: number; radius: number };
-  /** The y coordinates of the full and the empty level, at the vessel's sides. */
-  fullY: number;
-  emptyY: number;
-  /** level = share ** levelExponent: 1 for a cylinder, less for a vessel with a narrow base. */
-  levelExponent: number;
-  /** The centre line of a reflection on the left wall. */
-  highlight: string;
-  /** The centre line of the handle. */
-  handle?: string;
-  /** A saucer, foot or stem, painted behind the body. */
-  base?: string;
-  /** A lid, label or wrapper, painted over the body. */
-  overlay?: string;
-}
 
 const WIDE_SAUCER = 'M8 83a42 10 0 0 0 84 0a42 8 0 0 0-84 0ZM32 84q18 8 36 0';
 
@@ -35,6 +9,7 @@ export const VESSELS: Record<Art['vessel'], Vessel> = {
     rim: { y: 46, radius: 23 },
     fullY: 46,
     emptyY: 74,
+    surfaceRadius: 19.5,
     levelExponent: 0.8,
     highlight: 'M35 59Q36 68 40 73',
     handle: 'M70 55C88 48 88 72 66 73',
@@ -43,8 +18,9 @@ export const VESSELS: Record<Art['vessel'], Vessel> = {
   cup: {
     body: 'M18 37C18 68 30 84 50 84S82 68 82 37',
     rim: { y: 37, radius: 32 },
-    fullY: 38,
+    fullY: 37,
     emptyY: 72,
+    surfaceRadius: 28,
     levelExponent: 0.75,
     highlight: 'M27 53Q29 65 35 71',
     handle: 'M79 47C98 40 99 67 72 69',
@@ -55,6 +31,7 @@ export const VESSELS: Record<Art['vessel'], Vessel> = {
     rim: { y: 42, radius: 33 },
     fullY: 42,
     emptyY: 72,
+    surfaceRadius: 28,
     levelExponent: 0.75,
     highlight: 'M30 57Q32 68 38 73',
     handle: 'M77 55C92 42 102 64 71 72',
@@ -63,8 +40,9 @@ export const VESSELS: Record<Art['vessel'], Vessel> = {
   mug: {
     body: 'M24 33V79C24 89 35 93 50 93S76 89 76 79V33',
     rim: { y: 33, radius: 26 },
-    fullY: 34,
+    fullY: 33,
     emptyY: 82,
+    surfaceRadius: 22.5,
     levelExponent: 0.95,
     highlight: 'M33 48V74',
     handle: 'M74 46C97 38 97 78 74 74',
@@ -74,6 +52,7 @@ export const VESSELS: Record<Art['vessel'], Vessel> = {
     rim: { y: 42, radius: 35 },
     fullY: 42,
     emptyY: 74,
+    surfaceRadius: 31,
     levelExponent: 0.75,
     highlight: 'M25 58Q27 69 34 74',
     base: 'M36 82V90Q50 96 64 90V82Z',
@@ -83,6 +62,7 @@ export const VESSELS: Record<Art['vessel'], Vessel> = {
     rim: { y: 36, radius: 19 },
     fullY: 36,
     emptyY: 80,
+    surfaceRadius: 15.5,
     levelExponent: 1,
     highlight: 'M33 57Q29 66 34 75',
     base: 'M38 84L35 91Q50 97 65 91L62 84Z',
@@ -92,15 +72,61 @@ export const VESSELS: Record<Art['vessel'], Vessel> = {
     rim: { y: 27, radius: 19 },
     fullY: 54,
     emptyY: 84,
+    surfaceRadius: 21,
     levelExponent: 1,
     highlight: 'M33 66Q29 75 31 81',
     handle: 'M66 40C88 32 96 56 77 68',
+  },
+  frenchPress: {
+    body: 'M29 30V86C29 95 71 95 71 86V30',
+    fullY: 42,
+    emptyY: 86,
+    surfaceRadius: 21,
+    levelExponent: 1,
+    highlight: 'M36 55V75',
+    handle: 'M70 41H81Q87 41 87 48V66Q87 74 80 74H70',
+    overlay:
+      'M27 29C29 17 71 17 73 29V32Q50 39 27 32ZM45 8a5 4.5 0 0 0 10 0a5 4.5 0 0 0-10 0Z' +
+      'M50 13V20M50 36V45M29 41Q50 49 71 41V44Q50 53 29 44Z' +
+      'M28 80Q50 88 72 80V87C72 96 28 96 28 87Z',
+  },
+  aeropress: {
+    body: 'M35 22H65V53H35ZM30 58V83C30 91 38 93 50 93S70 91 70 83V58',
+    fullY: 31,
+    emptyY: 86,
+    surfaceRadius: 0,
+    levelExponent: 1,
+    highlight: 'M41 37h4M41 42h4M41 47h4M37 66V83',
+    handle: 'M69 66C87 61 87 85 69 83',
+    overlay: 'M33 6H67V11H33ZM39 11H61V27H39ZM26 53H74V58H26Z',
+  },
+  mokaPot: {
+    body: 'M21 25L31 38L36 57H64L72 25',
+    fullY: 0,
+    emptyY: 57,
+    surfaceRadius: 0,
+    levelExponent: 1,
+    highlight: 'M41 31L44 51M59 31L56 51',
+    handle: 'M70 30H81Q85 30 85 35L83 51',
+    overlay:
+      'M28 25L50 15L72 25ZM46 8H54L53 15H47ZM36 57H64V63H36Z' +
+      'M36 63H64L73 90L60 94H40L27 90ZM44 63L40 94M56 63L60 94M50 73v.5',
+  },
+  shotGlass: {
+    body: 'M31 47L36 88C37 95 63 95 64 88L69 47',
+    rim: { y: 47, radius: 19 },
+    fullY: 66,
+    emptyY: 85,
+    surfaceRadius: 14.3,
+    levelExponent: 1,
+    highlight: 'M41 75L42 84',
   },
   coupe: {
     body: 'M20 37C20 60 33 72 50 72S80 60 80 37',
     rim: { y: 37, radius: 30 },
     fullY: 41,
     emptyY: 61,
+    surfaceRadius: 27,
     levelExponent: 0.7,
     highlight: 'M30 53Q32 59 37 62',
     base: 'M46 70Q49 80 45 85Q32 87 32 90C32 95 68 95 68 90Q68 87 55 85Q51 80 54 70Z',
@@ -108,41 +134,46 @@ export const VESSELS: Record<Art['vessel'], Vessel> = {
   smallGlass: {
     body: 'M26 39L32 87C33 95 67 95 68 87L74 39',
     rim: { y: 39, radius: 24 },
-    fullY: 44,
+    fullY: 39,
     emptyY: 83,
+    surfaceRadius: 21,
     levelExponent: 0.9,
-    highlight: 'M36 57L38.500 79',
+    highlight: 'M35 53L38.5 79',
   },
   tumbler: {
-    body: 'M23 30L26 85C26.500 96 73.500 96 74 85L77 30',
+    body: 'M23 30L26 85C26.5 96 73.5 96 74 85L77 30',
     rim: { y: 30, radius: 27 },
     fullY: 36,
     emptyY: 82,
+    surfaceRadius: 24.5,
     levelExponent: 1,
-    highlight: 'M32 50L33.500 79',
+    highlight: 'M32 50L33.5 79',
   },
   tallGlass: {
-    body: 'M27 24L32 88C32.500 96 67.500 96 68 88L73 24',
-    rim: { y: 24, radius: 23 },
-    fullY: 29,
+    body: 'M28 27L33 88C33.5 96 66.5 96 67 88L72 27',
+    rim: { y: 27, radius: 22 },
+    fullY: 27,
     emptyY: 84,
+    surfaceRadius: 19.5,
     levelExponent: 0.9,
-    highlight: 'M36 43L39 80',
+    highlight: 'M36 41L39.5 80',
   },
   can: {
     body: 'M33 17L29 26V84L33 91Q50 96 67 91L71 84V26L67 17',
     fullY: 10,
     emptyY: 88,
+    surfaceRadius: 0,
     levelExponent: 1,
     highlight: 'M37 40V73',
     overlay:
-      'M33 17L29 26V30Q50 38 71 30V26L67 17ZM29 79V84L33 91Q50 96 67 91L71 84V79Q50 87 29 79Z' +
-      'M33 17a17 4.500 0 0 0 34 0a17 4.500 0 0 0-34 0Z',
+      'M33 17L29 26V30Q50 38 71 30V26L67 17M29 79V84L33 91Q50 96 67 91L71 84V79Q50 87 29 79Z' +
+      'M33 17a17 4.5 0 0 0 34 0a17 4.5 0 0 0-34 0ZM46 17h8',
   },
   bottle: {
     body: 'M43 14C43 32 32 36 32 50V86C32 96 68 96 68 86V50C68 36 57 32 57 14',
     fullY: 28,
     emptyY: 86,
+    surfaceRadius: 9,
     levelExponent: 1,
     highlight: 'M40 52V80',
     overlay: 'M42 7H58L59 15Q50 18 41 15Z',
@@ -151,6 +182,7 @@ export const VESSELS: Record<Art['vessel'], Vessel> = {
     body: 'M29 12H71V90H29Z',
     fullY: 0,
     emptyY: 90,
+    surfaceRadius: 0,
     levelExponent: 1,
     highlight: 'M36 19V25M57 19V25M36 37V43',
     overlay: 'M26 58L74 46V92H26ZM50 12V52M29 30H71M29 47H70',
@@ -159,6 +191,7 @@ export const VESSELS: Record<Art['vessel'], Vessel> = {
     body: 'M25 59L55 29A15 15 0 0 1 77 51L47 81A15 15 0 0 1 25 59Z',
     fullY: 0,
     emptyY: 90,
+    surfaceRadius: 0,
     levelExponent: 1,
     highlight: 'M52 42L60 34',
     overlay: 'M40 44L62 66L47 81A15 15 0 0 1 25 59Z',
