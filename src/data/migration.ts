@@ -10,7 +10,15 @@ import type { Collections } from './collections';
 
 type StoredSchema = RxCollection['schema']['jsonSchema'];
 
-const MIGRATION_BATCH_SIZE = 500;
+/** Oldest first. There are several if the migration of an earlier release never finished. */
+async function findOldSchemas({ database, name, schema }: RxCollection): Promise<StoredSchema[]> {
+  if (schema.version === 0) return [];
+  const storedCollections = await getAllCollectionDocuments(database.internalStore);
+  return storedCollections
+    .filter(({ data }) => data.name === name && data.version < schema.version)
+    .map(({ data }) => data.schema)
+    .sort((first, second) => first.version - second.version);
+}
 
 /**
  * RxDB advances its checkpoint past a batch whose strategy threw. The next attempt would skip that
@@ -41,38 +49,29 @@ async function migrateCollection(collection: RxCollection, oldSchema: StoredSche
 
   // One state migrates only the oldest stored version, and `getMigrationState` would reuse it.
   const migration = new RxMigrationState(collection, collection.migrationStrategies);
-  await migration.startMigration(MIGRATION_BATCH_SIZE);
+  await migration.startMigration();
 
   // `startMigration` resolves on failure too, and stores the error with copies of the documents.
   // The error is removed so that those copies do not outlive `eraseUserData`.
-  let failure: Error | undefined;
-  await migration.updateStatus((progress) => {
-    if (progress.status !== 'DONE') {
-      const message = `Migration of "${collection.name}" from version ${oldSchema.version} failed`;
-      failure = new Error(message, { cause: progress.error });
-    }
-    delete progress.error;
-    return progress;
+  let cause: unknown;
+  await migration.updateStatus((status) => {
+    cause = status.error;
+    delete status.error;
+    return status;
   });
-  if (failure) throw failure;
+  const [remainingSchema] = await findOldSchemas(collection);
+  if (remainingSchema?.version === oldSchema.version) {
+    throw new Error(`Migration of "${collection.name}" from version ${oldSchema.version} failed`, {
+      cause,
+    });
+  }
 }
 
 /** Migrates every stored version that is older than its collection's schema. */
 export async function migrateCollections(database: RxDatabase<Collections>): Promise<void> {
-  const versionedCollections = Object.values<RxCollection>(database.collections).filter(
-    (collection) => collection.schema.version > 0,
-  );
-  if (versionedCollections.length === 0) return;
-
-  const storedCollections = await getAllCollectionDocuments(database.internalStore);
-  for (const collection of versionedCollections) {
-    // There are several if the migration of an earlier release never finished.
-    const oldSchemas = storedCollections
-      .filter(
-        ({ data }) => data.name === collection.name && data.version < collection.schema.version,
-      )
-      .map(({ data }) => data.schema)
-      .sort((first, second) => first.version - second.version);
-    for (const oldSchema of oldSchemas) await migrateCollection(collection, oldSchema);
+  for (const collection of Object.values<RxCollection>(database.collections)) {
+    for (const oldSchema of await findOldSchemas(collection)) {
+      await migrateCollection(collection, oldSchema);
+    }
   }
 }
