@@ -5,14 +5,12 @@ import { readCollection } from './backup-records';
 import { observeSettings, writeSettings } from './settings';
 import type { Store } from './store';
 import { buildRecordSet } from '../domain/backup/backup-format';
-import { BREW_COLUMNS, INTAKE_COLUMNS } from '../domain/backup/csv-columns';
+import { BREW_COLUMNS, INTAKE_COLUMNS, type CsvKind } from '../domain/backup/csv-columns';
 import { scaleProgress, type ProgressReporter } from '../domain/backup/progress';
 import { serializeBackup } from '../domain/backup/serialize-backup';
 import { serializeCsv } from '../domain/backup/serialize-csv';
 import type { Files } from '../domain/files';
 import type { Instant } from '../domain/time';
-
-export type CsvKind = 'intakes' | 'brews';
 
 function buildFileName(content: string, now: Instant, extension: string): string {
   return `coffee-${content}-${formatISO9075(now, { representation: 'date' })}.${extension}`;

@@ -15,7 +15,11 @@ import {
 import { isNewer, mergeRecords } from '../domain/backup/merge';
 import { BATCH_SIZE, scaleProgress, type ProgressReporter } from '../domain/backup/progress';
 import { parseCsvLog } from '../domain/import/csv-log';
-import type { ImportPlan, ImportPreview } from '../domain/import/import-plan';
+import {
+  summarizeIntakes,
+  type ImportPlan,
+  type ImportPreview,
+} from '../domain/import/import-plan';
 import type { IntakeLog } from '../domain/import/intake-log';
 import { selectNewIntakes } from '../domain/import/new-intakes';
 import type { ImportSource } from '../domain/import/read-source';
@@ -46,6 +50,7 @@ async function planBackupImport(
   });
   return {
     records,
+    intakeSummary: summarizeIntakes(records.intakes),
     settings: (await shouldReplaceSettings(store, backup.settings)) ? backup.settings : null,
     updateCount,
     duplicateCount: countRecords(backup.records) - countRecords(records),
@@ -65,6 +70,7 @@ async function planLogImport(
   );
   return {
     records: { intakes },
+    intakeSummary: summarizeIntakes(intakes),
     settings: null,
     updateCount: 0,
     duplicateCount: log.intakes.length - intakes.length,

@@ -2,8 +2,9 @@ import { expect, test } from '@jest/globals';
 import * as fc from 'fast-check';
 import Papa from 'papaparse';
 
-import { exportCsv, type CsvKind } from '../../src/data/backup';
+import { exportCsv } from '../../src/data/backup';
 import type { Store } from '../../src/data/store';
+import type { CsvKind } from '../../src/domain/backup/csv-columns';
 import type { Intake } from '../../src/domain/caffeine/schema';
 import { createFakeFiles } from '../support/fake-files';
 import { createCsvFile, ignoreProgress, importFile, planImport } from '../support/import-files';

@@ -6,6 +6,8 @@ import type { CsvColumns } from './serialize-csv';
 import type { BrewSession } from '../brew/session-schema';
 import type { Intake } from '../caffeine/schema';
 
+export type CsvKind = 'intakes' | 'brews';
+
 /** The columns that exist only so that an exported intake imports back unchanged. */
 export const METADATA_HEADERS = {
   // Separate from Time, because Excel displays "08:00:12.345" as "00:12.3".

@@ -3,7 +3,7 @@ import { sumBy } from 'es-toolkit/math';
 
 import type { DateSample } from './date-order';
 import type { IntakeLog } from './intake-log';
-import type { RecordSet } from '../backup/backup-format';
+import { countRecords, type RecordSet } from '../backup/backup-format';
 import type { Intake } from '../caffeine/schema';
 import type { Settings } from '../settings/schema';
 import type { Instant } from '../time';
@@ -11,6 +11,8 @@ import type { Instant } from '../time';
 /** What an import would write. */
 export interface ImportPlan {
   records: Partial<RecordSet>;
+  /** Of `records.intakes`; `null` if there are none. */
+  intakeSummary: IntakeSummary | null;
   /** `null` if the stored settings are kept. */
   settings: Settings | null;
   /** How many of `records` replace an older stored version. */
@@ -31,6 +33,10 @@ interface IntakeSummary {
   totalMg: number;
   firstTakenAt: Instant;
   lastTakenAt: Instant;
+}
+
+export function hasChanges(plan: ImportPlan): boolean {
+  return countRecords(plan.records) > 0 || plan.settings !== null;
 }
 
 /** Returns `null` if `intakes` is empty. */

@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import FileX from 'lucide-react-native/icons/file-x';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { CsvColumns } from './csv-columns';
+import { CsvQuestions } from './csv-questions';
+import { describePlan } from './import-text';
+import { PlanSummary } from './plan-summary';
+import { ProgressBar } from './progress-bar';
+import { RejectedRows } from './rejected-rows';
+import { SampleRows } from './sample-rows';
+import type { PickedFile } from '../../domain/files';
+import { hasChanges, type ImportPlan } from '../../domain/import/import-plan';
+import type { Navigation } from '../../routes';
+import { useServices } from '../../state/contexts';
+import { useFeedback } from '../../state/feedback';
+import { useImport } from '../../state/use-import';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { Screen } from '../../ui/screen';
+import { Caption } from '../../ui/text';
+
+interface FileImportProps {
+  file: PickedFile;
+  onChooseFile: () => void;
+}
+
+/** The Import screen for one file: its check, its preview and its result. */
+export function FileImport({ file, onChooseFile }: FileImportProps): ReactNode {
+  const navigation = useNavigation<Navigation>();
+  const { announceMessage } = useServices();
+  const { showToast } = useFeedback();
+  const { source, preview, errorMessage, checkProgress, writeProgress, setCsvOptions, writePlan } =
+    useImport(file);
+  const [resultMessage, setResultMessage] = useState<string>();
+  const plan = preview?.plan;
+
+  const announcement = errorMessage ?? resultMessage;
+  useEffect(() => {
+    if (announcement) announceMessage(announcement);
+  }, [announceMessage, announcement]);
+
+  async function handleImport(confirmedPlan: ImportPlan): Promise<void> {
+    if (!(await writePlan(confirmedPlan))) return;
+    const message = `Imported ${describePlan(confirmedPlan)}`;
+    setResultMessage(message);
+    if (!navigation.isFocused()) showToast({ message });
+  }
+
+  function renderFooter(): ReactNode {
+    // No footer for the result: a double tap on Import would press whatever replaced it.
+    if (resultMessage) return null;
+    if (checkProgress !== null) return <ProgressBar label="Checking" fraction={checkProgress} />;
+    if (writeProgress !== null) return <ProgressBar label="Importing" fraction={writeProgress} />;
+    if (plan && hasChanges(plan)) {
+      return <Button label={`Import ${describePlan(plan)}`} onPress={() => handleImport(plan)} />;
+    }
+    return <Button label="Choose another file" variant="secondary" onPress={onChooseFile} />;
+  }
+
+  const rejectedRows = <RejectedRows rows={preview?.log?.rejectedRows ?? []} />;
+  const editableCsv = source?.kind === 'csv' && writeProgress === null ? source : null;
+
+  return (
+    <Screen title="Import" onBack={navigation.goBack} footer={renderFooter()}>
+      <Caption>{file.name}</Caption>
+      {errorMessage !== undefined && (
+        <EmptyState icon={FileX} title="Nothing was imported" prompt={errorMessage} />
+      )}
+      {resultMessage ? (
+        <>
+          <EmptyState
+            icon={CircleCheck}
+            title={resultMessage}
+            prompt="Nothing was removed from this device."
+          >
+            <Button label="Done" onPress={navigation.goBack} />
+          </EmptyState>
+          {rejectedRows}
+        </>
+      ) : (
+        preview && (
+          <>
+            {editableCsv && (
+              <CsvQuestions
+                options={editableCsv.options}
+                preview={preview}
+                onChange={setCsvOptions}
+              />
+            )}
+            {plan && <PlanSummary plan={plan} log={preview.log} />}
+            {rejectedRows}
+            {preview.log && <SampleRows intakes={plan?.records.intakes ?? []} />}
+            {editableCsv && (
+              <CsvColumns
+                table={editableCsv.table}
+                options={editableCsv.options}
+                onChange={setCsvOptions}
+              />
+            )}
+          </>
+        )
+      )}
+    </Screen>
+  );
+}
