@@ -13,6 +13,7 @@ export const RECOMMENDATION_SCHEMA: RxJsonSchema<Recommendation> = {
     goal: { type: 'string' },
     timeOfDay: { type: 'string' },
     createdAt: INSTANT_FIELD,
+    preferences: { type: 'array', items: { type: 'string' } },
     results: { type: 'array', items: { type: 'object' } },
   },
   required: ['id', 'createdAt'],

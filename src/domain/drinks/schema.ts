@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema, instantSchema } from '../record-schema';
+import { preferencesSchema } from '../settings/schema';
 import { GOALS, MOODS, TIMES_OF_DAY } from './questions';
 
 export const favouriteSchema = z.object({
@@ -16,6 +17,8 @@ export const recommendationSchema = z.object({
   timeOfDay: z.enum(TIMES_OF_DAY),
   createdAt: instantSchema,
   results: z.array(z.object({ drinkId: idSchema, score: z.int().min(0).max(100) })).length(4),
+  /** The preferences that filtered `results`. Omitted when none was on. */
+  preferences: z.array(preferencesSchema.keyof()).optional(),
 });
 
 export type Favourite = z.infer<typeof favouriteSchema>;
