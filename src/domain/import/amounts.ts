@@ -2,7 +2,7 @@ import { round } from 'es-toolkit/math';
 
 import { ImportError, quoteValue } from './import-error';
 import type { NumberParser } from './number-cell';
-import { MAX_DOSE_MG } from '../caffeine/limits';
+import { MAX_DOSE_MG, MAX_VOLUME_ML } from '../caffeine/limits';
 import { parseDecimal } from '../number-text';
 import { ML_PER_FL_OZ } from '../units';
 
@@ -17,8 +17,6 @@ const UNIT_PATTERNS: [VolumeUnit, RegExp][] = [
   ['l', /\b(l|lit(re|er)s?)\b/i],
   ['floz', /\b((fl_?)?oz|ounces?)\b/i],
 ];
-
-const MAX_VOLUME_ML = 10_000;
 
 export function assertDoseInRange(caffeineMg: number): void {
   if (caffeineMg < 0) throw new ImportError(`${caffeineMg} mg is below zero.`);
