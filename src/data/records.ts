@@ -3,7 +3,7 @@ import type { RxCollection, RxDocument } from 'rxdb/plugins/core';
 import { combineLatest, map, type Observable } from 'rxjs';
 
 import type { Store } from './store';
-import { buildTimeQuery, getDocumentTime, omitReversedTime, type TimeQuery } from './time-index';
+import { buildTimeQuery, getDocumentTime, omitStorageFields, type TimeQuery } from './time-index';
 import type { BrewSession } from '../domain/brew/session-schema';
 import type { EditableRecord } from '../domain/record-schema';
 import type { Instant } from '../domain/time';
@@ -18,7 +18,7 @@ const recordsByDocument = new WeakMap<object, unknown>();
 
 export function toRecord<T>(document: RxDocument<T>): T {
   if (!recordsByDocument.has(document)) {
-    recordsByDocument.set(document, omitReversedTime(document.toJSON() as object));
+    recordsByDocument.set(document, omitStorageFields(document));
   }
   return recordsByDocument.get(document) as T;
 }

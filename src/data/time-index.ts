@@ -68,8 +68,10 @@ export function wrapMigrationStrategies(
   return wrappedStrategies;
 }
 
-export function omitReversedTime<T>(data: object): T {
-  const { reversedTime, ...record } = data as DocumentData;
+/** Copies a document without RxDB's metadata and `reversedTime`. `toJSON()` would copy it twice. */
+export function omitStorageFields<T>(document: RxDocument<T>): T {
+  const data = document.toJSON(true) as DocumentData;
+  const { _attachments, _deleted, _meta, _rev, reversedTime, ...record } = data;
   return record as T;
 }
 
