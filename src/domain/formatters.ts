@@ -7,6 +7,9 @@ import type { Settings } from './settings/schema';
 import type { Instant } from './time';
 import { ML_PER_FL_OZ, toFahrenheit } from './units';
 
+/** Shown for a stored drink id that the catalogue no longer has. */
+export const UNLISTED_DRINK_LABEL = 'Drink no longer listed';
+
 const RELATIVE_DAY_NAMES: Partial<Record<number, string>> = {
   [-1]: 'Yesterday',
   0: 'Today',
@@ -15,6 +18,7 @@ const RELATIVE_DAY_NAMES: Partial<Record<number, string>> = {
 
 /** The formats that depend on the device's clock style or on the units chosen in Settings. */
 export interface Formatters {
+  uses24HourClock: boolean;
   formatTime(instant: Instant): string;
   /** `null` means room temperature. */
   formatTemperature(tempC: number | null): string;
@@ -27,7 +31,8 @@ interface FormatOptions extends Pick<Settings, 'tempUnit' | 'volumeUnit'> {
 
 export function createFormatters(options: FormatOptions): Formatters {
   return {
-    formatTime: (instant) => format(instant, options.uses24HourClock ? 'HH:mm' : 'h:mm a'),
+    uses24HourClock: options.uses24HourClock,
+    formatTime: (instant) => formatClockTime(instant, options.uses24HourClock),
     formatTemperature: (tempC) => {
       if (tempC === null) return 'room temp';
       return options.tempUnit === 'F' ? `${toFahrenheit(tempC)} °F` : `${round(tempC, 1)} °C`;
@@ -37,6 +42,10 @@ export function createFormatters(options: FormatOptions): Formatters {
         ? `${round(volumeMl / ML_PER_FL_OZ, 1)} fl oz`
         : `${round(volumeMl)} ml`,
   };
+}
+
+export function formatClockTime(instant: Instant, uses24HourClock: boolean): string {
+  return format(instant, uses24HourClock ? 'HH:mm' : 'h:mm a');
 }
 
 export function formatMg(caffeineMg: number): string {
@@ -54,4 +63,9 @@ export function formatDay(instant: Instant, now: Instant): string {
 /** "1 drink", "2 drinks". `noun` must have a regular plural. */
 export function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** Joins the parts that are present into one line: "14:00 · 240 ml". */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
 }

@@ -4,6 +4,7 @@ export function toFahrenheit(tempC: number): number {
   return Math.round((tempC * 9) / 5 + 32);
 }
 
+/** To the nearest half degree, which converts back to the same whole `tempF`. */
 export function toCelsius(tempF: number): number {
-  return ((tempF - 32) * 5) / 9;
+  return Math.round(((tempF - 32) * 10) / 9) / 2;
 }

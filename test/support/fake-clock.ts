@@ -24,10 +24,10 @@ export class FakeClock implements Clock {
     this.#timers.delete(timerId);
   }
 
-  addResumeListener(listener: () => void) {
+  addResumeListener = (listener: () => void) => {
     this.#resumeListeners.add(listener);
     return () => void this.#resumeListeners.delete(listener);
-  }
+  };
 
   /** Time passes in the foreground: each timer fires at its due time. */
   advanceBy(durationMs: number) {

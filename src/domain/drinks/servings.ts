@@ -1,0 +1,45 @@
+import type { CatalogueItem } from './catalogue-schema';
+import { toMidSentenceName } from '../caffeine/sentences';
+import type { LoggableDrink } from '../caffeine/usual-drinks';
+
+export interface ServingChoice {
+  item: CatalogueItem;
+  servingIndex: number;
+  isDecaf: boolean;
+}
+
+export function getDefaultChoice(item: CatalogueItem): ServingChoice {
+  return { item, servingIndex: item.defaultServingIndex, isDecaf: false };
+}
+
+/** The name and amounts that an intake copies: "Latte", or "Decaf latte (large)". */
+export function toLoggableDrink({ item, servingIndex, isDecaf }: ServingChoice): LoggableDrink {
+  const serving = item.servings[servingIndex];
+  if (!serving) throw new RangeError(`Item "${item.id}" has no serving at index ${servingIndex}`);
+  const decafMg = isDecaf ? serving.decafMg : null;
+  const name = decafMg === null ? item.name : `Decaf ${toMidSentenceName(item.name)}`;
+  return {
+    drinkId: item.id,
+    name:
+      servingIndex === item.defaultServingIndex ? name : `${name} (${serving.label.toLowerCase()})`,
+    caffeineMg: decafMg ?? serving.caffeineMg,
+    volumeMl: serving.volumeMl,
+  };
+}
+
+/** The largest smaller serving and the decaf of `item`, each only if `isAcceptable` passes it. */
+export function findLighterChoices(
+  item: CatalogueItem,
+  isAcceptable: (caffeineMg: number) => boolean,
+): ServingChoice[] {
+  const choices: ServingChoice[] = [];
+  const servingIndex = item.servings
+    .slice(0, item.defaultServingIndex)
+    .findLastIndex((serving) => isAcceptable(serving.caffeineMg));
+  if (servingIndex >= 0) choices.push({ item, servingIndex, isDecaf: false });
+
+  const decafMg = item.servings[item.defaultServingIndex]?.decafMg ?? null;
+  if (decafMg !== null && isAcceptable(decafMg))
+    choices.push({ ...getDefaultChoice(item), isDecaf: true });
+  return choices;
+}
