@@ -1,0 +1,62 @@
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+
+interface RecordListProps<T> {
+  /** `undefined` while loading. */
+  records: readonly T[] | undefined;
+  getKey: (record: T) => string;
+  renderRow: (record: T) => ReactElement;
+  /** Lets a list with several kinds of row recycle each only as its own kind. */
+  getRowType?: (record: T) => string;
+  loadMore?: () => void;
+  /** The list scrolls back to its top whenever this changes. */
+  scrollResetKey?: string;
+  header?: ReactElement;
+  empty?: ReactElement;
+}
+
+const ESTIMATED_ROW_HEIGHT = 64;
+const LIST_STYLE = { flex: 1 };
+const CONTENT_STYLE = { paddingBottom: 16 };
+const HEADER_STYLE = { paddingBottom: 12 };
+
+/** A virtualised list. Rows are recycled, so a row must not keep state that belongs to a record. */
+export function RecordList<T>({
+  records,
+  getKey,
+  getRowType,
+  renderRow,
+  loadMore,
+  scrollResetKey,
+  header,
+  empty,
+}: RecordListProps<T>): ReactNode {
+  const list = useRef<LegendListRef>(null);
+  useEffect(() => {
+    if (scrollResetKey !== undefined)
+      void list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
+
+  if (!records) return null;
+  return (
+    <LegendList
+      ref={list}
+      contentContainerStyle={CONTENT_STYLE}
+      data={records}
+      estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+      extraData={renderRow}
+      getItemType={getRowType}
+      keyboardShouldPersistTaps="handled"
+      keyExtractor={getKey}
+      ListEmptyComponent={empty}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={HEADER_STYLE}
+      onEndReached={loadMore}
+      onEndReachedThreshold={2}
+      recycleItems
+      renderItem={({ item }) => renderRow(item)}
+      showsVerticalScrollIndicator={false}
+      style={LIST_STYLE}
+    />
+  );
+}
