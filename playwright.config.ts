@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test';
+
+import { getLaunchOptions, PHONE_CONTEXT } from './test/e2e/support/browser';
+
+const port = Number(process.env.E2E_PORT ?? 4173);
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  reporter: 'list',
+  use: {
+    ...PHONE_CONTEXT,
+    actionTimeout: 15_000,
+    baseURL: `http://127.0.0.1:${port}`,
+    launchOptions: getLaunchOptions(),
+  },
+  webServer: { command: `npm run preview -- --port ${port} --quiet`, port },
+});

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import { MOOD_ICONS } from './answer-icons';
+import { Question } from './question';
+import { MOODS } from '../../domain/drinks/questions';
+import type { ScreenProps } from '../../routes';
+import { useLogDrinkNow, useUsualDrinks } from '../../state/usual-drinks';
+import { Screen } from '../../ui/screen';
+import { UsualDrinksRow } from '../../ui/usual-drinks-row';
+
+export function MoodScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
+  const usualDrinks = useUsualDrinks() ?? [];
+  const logDrinkNow = useLogDrinkNow();
+  const hasUsualDrinks = usualDrinks.length > 0;
+  return (
+    <Screen
+      title="How do you feel?"
+      footer={hasUsualDrinks && <UsualDrinksRow drinks={usualDrinks} onLog={logDrinkNow} />}
+    >
+      <Question
+        prompt={
+          hasUsualDrinks
+            ? 'Find a drink to match, or log a usual below.'
+            : 'Two taps to a drink that matches.'
+        }
+        answers={MOODS}
+        icons={MOOD_ICONS}
+        onAnswer={(mood) => navigation.navigate('Goal', { mood })}
+      />
+    </Screen>
+  );
+}

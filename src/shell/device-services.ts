@@ -1,0 +1,24 @@
+import { randomUUID } from 'expo-crypto';
+import { AccessibilityInfo } from 'react-native';
+
+import { openStorage } from './open-storage';
+import type { Services } from '../domain/services';
+import { playChime } from '../platform/chime';
+import { clock, waitUntilIdle } from '../platform/clock';
+import { files } from '../platform/files';
+import { haptics } from '../platform/haptics';
+import { uses24HourClock } from '../platform/hour-cycle';
+import { acquireWakeLock } from '../platform/wake-lock';
+
+export const deviceServices: Services = {
+  acquireWakeLock,
+  announceMessage: (message) => AccessibilityInfo.announceForAccessibility(message),
+  clock,
+  createId: randomUUID,
+  files,
+  haptics,
+  openStorage,
+  playChime,
+  uses24HourClock,
+  waitUntilIdle,
+};

@@ -1,0 +1,72 @@
+import { createBottomTabNavigator, type BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import type { ComponentType, ReactNode } from 'react';
+import { enableScreens } from 'react-native-screens';
+import { useUnistyles } from 'react-native-unistyles';
+
+import { LINKING } from './linking';
+import { RecoveryBoundary } from './recovery-screen';
+import { PUSH_SCREENS, TABS, type PushScreenName } from './screens';
+import { TabBar } from './tab-bar';
+import type { ScreenParams, TabName, TabParams } from '../routes';
+import { useServices } from '../state/contexts';
+import { preloadLazyComponents } from '../ui/lazy-component';
+
+// Off by default on web, where hidden tabs would then stay reachable by keyboard.
+enableScreens();
+
+const Tab = createBottomTabNavigator<TabParams>();
+const Stack = createNativeStackNavigator<ScreenParams>();
+
+export function Navigator(): ReactNode {
+  const { waitUntilIdle } = useServices();
+  const { colors, isDark } = useUnistyles().theme;
+
+  function handleReady(): void {
+    hideSplashScreen();
+    void preloadLazyComponents(waitUntilIdle);
+  }
+
+  return (
+    <NavigationContainer
+      documentTitle={{ enabled: false }}
+      linking={LINKING}
+      onReady={handleReady}
+      theme={{ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, ...colors } }}
+    >
+      <Tab.Navigator
+        backBehavior="history"
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        {Object.keys(TABS).map((name) => (
+          <Tab.Screen key={name} name={name as TabName} component={TabStack} />
+        ))}
+      </Tab.Navigator>
+    </NavigationContainer>
+  );
+}
+
+function TabStack({ route: tab }: BottomTabScreenProps<TabParams>): ReactNode {
+  return (
+    <Stack.Navigator
+      screenLayout={({ children, navigation, route }) => (
+        <RecoveryBoundary onBack={route.name === 'Home' ? undefined : navigation.goBack}>
+          {children}
+        </RecoveryBoundary>
+      )}
+      screenOptions={{ headerShown: false }}
+    >
+      <Stack.Screen name="Home" component={TABS[tab.name].component} />
+      {Object.entries(PUSH_SCREENS).map(([name, { component }]) => (
+        <Stack.Screen
+          key={name}
+          name={name as PushScreenName}
+          component={component as ComponentType}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}
