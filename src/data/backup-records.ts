@@ -6,7 +6,7 @@ import {
 
 import { COLLECTION_DEFINITIONS } from './collections';
 import type { Store } from './store';
-import { buildTimeQuery, omitReversedTime, type TimeQuery } from './time-index';
+import { buildTimeQuery, type TimeQuery } from './time-index';
 import type { BackupRecord, CollectionName, RecordTypes } from '../domain/backup/backup-format';
 import { isNewer } from '../domain/backup/merge';
 import { BATCH_SIZE, type ProgressReporter } from '../domain/backup/progress';
@@ -16,8 +16,8 @@ import type { Instant } from '../domain/time';
 async function queryRecords<T>(collection: RxCollection, query: TimeQuery): Promise<T[]> {
   const preparedQuery = collection.find(buildTimeQuery(query)).getPreparedQuery();
   const { documents } = await collection.storageInstance.query(preparedQuery);
-  return documents.map(({ _attachments, _deleted, _meta, _rev, ...data }) =>
-    omitReversedTime<T>(data),
+  return documents.map(
+    ({ _attachments, _deleted, _meta, _rev, reversedTime, ...record }) => record as T,
   );
 }
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { loadBackupModule } from './backup-module';
 import { useServices } from './contexts';
 import { useSingleWrite, useWrite } from './use-write';
 import type { CsvKind } from '../domain/backup/csv-columns';
@@ -10,11 +11,6 @@ interface Exporter {
   progress: number | null;
   exportBackup(): Promise<unknown>;
   exportCsv(kind: CsvKind): Promise<unknown>;
-}
-
-/** A dynamic import keeps Papa Parse out of the Settings screen's load. */
-function loadBackupModule(): Promise<typeof import('../data/backup')> {
-  return import('../data/backup');
 }
 
 export function useExport(): Exporter {

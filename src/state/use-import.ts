@@ -1,14 +1,14 @@
 import { useState } from 'react';
 
+import { loadBackupModule } from './backup-module';
 import { useStore } from './contexts';
 import { useImportTask } from './use-import-task';
 import { useSingleWrite } from './use-write';
-import { applyImport, previewImport } from '../data/import';
 import { createProgressReporter } from '../domain/backup/progress';
 import type { PickedFile } from '../domain/files';
 import type { CsvOptions } from '../domain/import/csv-log';
 import type { ImportPlan, ImportPreview } from '../domain/import/import-plan';
-import { readSource, type ImportSource } from '../domain/import/read-source';
+import type { ImportSource } from '../domain/import/read-source';
 
 /** The share of `checkProgress` for parsing the file. The rest is for building the preview. */
 const READING_SHARE = 0.3;
@@ -34,11 +34,15 @@ export function useImport(file: PickedFile): Importer {
   const [editedSource, setEditedSource] = useState<ImportSource>();
   const [writeProgress, setWriteProgress] = useState<number | null>(null);
 
-  const reading = useImportTask(file, readSource);
+  const reading = useImportTask(file, async (input, reportProgress) => {
+    const { readSource } = await loadBackupModule();
+    return readSource(input, reportProgress);
+  });
   const source = editedSource ?? reading.result;
-  const planning = useImportTask(source, (input, reportProgress) =>
-    previewImport(store, input, reportProgress),
-  );
+  const planning = useImportTask(source, async (input, reportProgress) => {
+    const { previewImport } = await loadBackupModule();
+    return previewImport(store, input, reportProgress);
+  });
 
   function getCheckProgress(): number | null {
     if (reading.progress !== null) return reading.progress * READING_SHARE;
@@ -51,7 +55,8 @@ export function useImport(file: PickedFile): Importer {
   }
 
   async function writePlan(plan: ImportPlan): Promise<boolean> {
-    const outcome = await runWrite(() => {
+    const outcome = await runWrite(async () => {
+      const { applyImport } = await loadBackupModule();
       setWriteProgress(0);
       const reportProgress = createProgressReporter(store.clock, setWriteProgress);
       return applyImport(store, plan, reportProgress).finally(() => setWriteProgress(null));

@@ -1,0 +1,3 @@
+export { exportBackup, exportCsv } from './backup';
+export { applyImport, previewImport } from './import';
+export { readSource } from '../domain/import/read-source';
