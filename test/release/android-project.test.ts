@@ -96,14 +96,14 @@ describe('backup', () => {
 });
 
 describe.each([
-  ['light', 'values'],
-  ['dark', 'values-night'],
-] as const)('the %s theme', (theme, valuesDirectory) => {
+  { theme: 'light', valuesDirectory: 'values' },
+  { theme: 'dark', valuesDirectory: 'values-night' },
+] as const)('the $theme theme', ({ theme, valuesDirectory }) => {
   test.each([
-    ['splashscreen_background', 'background'],
-    ['activityBackground', 'background'],
-    ['colorAccent', 'accent'],
-  ] as const)("%s is the app's %s colour", (resourceName, colorName) => {
+    { resourceName: 'splashscreen_background', colorName: 'background' },
+    { resourceName: 'activityBackground', colorName: 'background' },
+    { resourceName: 'colorAccent', colorName: 'accent' },
+  ] as const)("$resourceName is the app's $colorName colour", ({ resourceName, colorName }) => {
     expect(project.readText(`${RESOURCES}/${valuesDirectory}/colors.xml`)).toContain(
       `<color name="${resourceName}">${readThemeColor(colorName)[theme]}</color>`,
     );
