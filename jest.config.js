@@ -1,23 +1,66 @@
 // Tests state local times, so they need one time zone on every machine.
 process.env.TZ = 'Europe/London';
 
+const MODULE_PLUGINS = [
+  '@babel/plugin-transform-modules-commonjs',
+  '@babel/plugin-transform-dynamic-import',
+];
+
+/** Packages that ship untranspiled source or ES modules only. */
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/react-native-skia',
+  '@wuba',
+  'echarts',
+  'zrender',
+];
+
 const nodeProject = {
   displayName: 'node',
-  testEnvironment: 'node',
+  testEnvironment: '<rootDir>/test/support/node-environment.js',
   testMatch: ['<rootDir>/test/{domain,content,data,release}/**/*.test.ts'],
   transform: {
     '\\.tsx?$': [
       'babel-jest',
-      {
-        configFile: false,
-        presets: ['@babel/preset-typescript'],
-        plugins: [
-          '@babel/plugin-transform-modules-commonjs',
-          '@babel/plugin-transform-dynamic-import',
-        ],
-      },
+      { configFile: false, presets: ['@babel/preset-typescript'], plugins: MODULE_PLUGINS },
     ],
   },
 };
 
-module.exports = { projects: [nodeProject], testTimeout: 60_000 };
+function createPhoneProject(platform) {
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: [
+      'react-native/Libraries/Core/setUpGlobals',
+      'react-native-gesture-handler/jestSetup',
+      'react-native-unistyles/mocks',
+      '@shopify/react-native-skia/jestSetup.js',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/support/phone-setup.ts'],
+    testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+    testMatch: ['<rootDir>/test/screens/**/*.test.{ts,tsx}'],
+    transform: {
+      // The app's own source goes through the React Compiler, as it does in a build.
+      '^(?!.*node_modules).*\\.tsx?$': [
+        'babel-jest',
+        { caller, plugins: ['@babel/plugin-transform-dynamic-import'] },
+      ],
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      '/node_modules/(react-native-[a-z]+/plugin|@react-native/babel-preset)/',
+    ],
+  };
+}
+
+module.exports = {
+  projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
+  maxWorkers: '100%',
+  testTimeout: 120_000,
+};

@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import type { ComponentType, ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useUnistyles } from 'react-native-unistyles';
 
@@ -15,7 +16,7 @@ import { useServices } from '../state/contexts';
 import { preloadLazyComponents } from '../ui/lazy-component';
 
 // Off by default on web, where hidden tabs would then stay reachable by keyboard.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tab = createBottomTabNavigator<TabParams>();
 const Stack = createNativeStackNavigator<ScreenParams>();

@@ -11,6 +11,9 @@ import { applyTheme } from '../ui/theme';
 // The splash stays until the stored theme is known, so the first screen never flashes.
 void preventAutoHideAsync();
 
+// RxDB refuses to open a database that is still closing, as when Android recreates the activity.
+let previousClose = Promise.resolve();
+
 /** Opens the database, and renders `children` once it and the settings are ready. */
 export function StoreProvider({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
@@ -18,12 +21,14 @@ export function StoreProvider({ children }: { children: ReactNode }): ReactNode 
   const [result, setResult] = useState<{ store: Store } | { error: unknown }>();
 
   useEffect(() => {
-    const opening = openStore(services);
+    const opening = previousClose.then(() => openStore(services));
     opening.then(
       (store) => setResult({ store }),
       (error: unknown) => setResult({ error }),
     );
-    return () => void opening.then(closeStore, () => {});
+    return () => {
+      previousClose = opening.then(closeStore).catch(() => {});
+    };
   }, [services, attemptCount]);
 
   function retryOpen(): void {

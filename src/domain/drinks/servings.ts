@@ -1,5 +1,6 @@
+import { compact } from 'es-toolkit/array';
+
 import type { CatalogueItem } from './catalogue-schema';
-import { toMidSentenceName } from '../caffeine/sentences';
 import type { LoggableDrink } from '../caffeine/usual-drinks';
 
 export interface ServingChoice {
@@ -12,16 +13,18 @@ export function getDefaultChoice(item: CatalogueItem): ServingChoice {
   return { item, servingIndex: item.defaultServingIndex, isDecaf: false };
 }
 
-/** The name and amounts that an intake copies: "Latte", or "Decaf latte (large)". */
+/** The name and amounts that an intake copies: "Latte", or "Latte (large, decaf)". */
 export function toLoggableDrink({ item, servingIndex, isDecaf }: ServingChoice): LoggableDrink {
   const serving = item.servings[servingIndex];
   if (!serving) throw new RangeError(`Item "${item.id}" has no serving at index ${servingIndex}`);
   const decafMg = isDecaf ? serving.decafMg : null;
-  const name = decafMg === null ? item.name : `Decaf ${toMidSentenceName(item.name)}`;
+  const qualifiers = compact([
+    servingIndex !== item.defaultServingIndex && serving.label.toLowerCase(),
+    decafMg !== null && 'decaf',
+  ]);
   return {
     drinkId: item.id,
-    name:
-      servingIndex === item.defaultServingIndex ? name : `${name} (${serving.label.toLowerCase()})`,
+    name: qualifiers.length === 0 ? item.name : `${item.name} (${qualifiers.join(', ')})`,
     caffeineMg: decafMg ?? serving.caffeineMg,
     volumeMl: serving.volumeMl,
   };

@@ -21,8 +21,8 @@ export function TimelineCanvas({
   const chart = useRef<ECharts>(null);
 
   useEffect(() => {
-    // @ts-expect-error ECharts' types list only its built-in renderers.
     const instance = createChart(container.current, null, {
+      // @ts-expect-error ECharts' types list only its built-in renderers.
       renderer: 'skia',
       width,
       height: CHART_HEIGHT,

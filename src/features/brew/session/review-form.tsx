@@ -85,12 +85,12 @@ export function ReviewForm({ session, onSaved, children, ...screen }: ReviewForm
               />
             )}
           </form.Field>
-          <form.AppField name="note">
-            {(field) => <field.TextField label="Note" multiline />}
-          </form.AppField>
         </Card>
         <CoachNotice recipe={recipe} history={history} beanId={beanId} />
         <Card>
+          <form.AppField name="note">
+            {(field) => <field.TextField label="Note" multiline />}
+          </form.AppField>
           <Row align="flex-start" wraps>
             <Fill minWidth={110}>
               <form.AppField name="grinderSetting">
