@@ -11,6 +11,7 @@ import { ProgressBar } from './progress-bar';
 import { RejectedRows } from './rejected-rows';
 import { SampleRows } from './sample-rows';
 import type { PickedFile } from '../../domain/files';
+import { formatCount } from '../../domain/formatters';
 import { hasChanges, type ImportPlan } from '../../domain/import/import-plan';
 import type { Navigation } from '../../routes';
 import { useServices } from '../../state/contexts';
@@ -18,6 +19,7 @@ import { useFeedback } from '../../state/feedback';
 import { useImport } from '../../state/use-import';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
+import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Caption } from '../../ui/text';
 
@@ -35,6 +37,7 @@ export function FileImport({ file, onChooseFile }: FileImportProps): ReactNode {
     useImport(file);
   const [resultMessage, setResultMessage] = useState<string>();
   const plan = preview?.plan;
+  const rejectedRows = preview?.log?.rejectedRows ?? [];
 
   const announcement = errorMessage ?? resultMessage;
   useEffect(() => {
@@ -49,58 +52,62 @@ export function FileImport({ file, onChooseFile }: FileImportProps): ReactNode {
   }
 
   function renderFooter(): ReactNode {
-    // No footer for the result: a double tap on Import would press whatever replaced it.
-    if (resultMessage) return null;
     if (checkProgress !== null) return <ProgressBar label="Checking" fraction={checkProgress} />;
     if (writeProgress !== null) return <ProgressBar label="Importing" fraction={writeProgress} />;
-    if (plan && hasChanges(plan)) {
-      return <Button label={`Import ${describePlan(plan)}`} onPress={() => handleImport(plan)} />;
+    if (!plan || !hasChanges(plan)) {
+      return <Button label="Choose another file" variant="secondary" onPress={onChooseFile} />;
     }
-    return <Button label="Choose another file" variant="secondary" onPress={onChooseFile} />;
+    return (
+      <>
+        {rejectedRows.length > 0 && (
+          <Caption color="warning" align="center">
+            {`${formatCount(rejectedRows.length, 'row')} will be left out`}
+          </Caption>
+        )}
+        <Button label={`Import ${describePlan(plan)}`} onPress={() => handleImport(plan)} />
+      </>
+    );
   }
 
-  const rejectedRows = <RejectedRows rows={preview?.log?.rejectedRows ?? []} />;
-  const editableCsv = source?.kind === 'csv' && writeProgress === null ? source : null;
+  if (resultMessage) {
+    // Done is not in the footer, where the second half of a double tap on Import would press it.
+    // The key resets the preview's scroll position.
+    return (
+      <Screen key="result" title="Import" onBack={navigation.goBack}>
+        <Column role="alert">
+          <EmptyState
+            icon={CircleCheck}
+            title={resultMessage}
+            prompt="Everything you had is still here."
+          />
+        </Column>
+        <RejectedRows rows={rejectedRows} />
+        <Button label="Done" onPress={navigation.goBack} />
+      </Screen>
+    );
+  }
 
+  const editableCsv = source?.kind === 'csv' && writeProgress === null ? source : null;
   return (
     <Screen title="Import" onBack={navigation.goBack} footer={renderFooter()}>
       <Caption>{file.name}</Caption>
       {errorMessage !== undefined && (
-        <EmptyState icon={FileX} title="Nothing was imported" prompt={errorMessage} />
+        <Column role="alert">
+          <EmptyState icon={FileX} title="Nothing was imported" prompt={errorMessage} />
+        </Column>
       )}
-      {resultMessage ? (
-        <>
-          <EmptyState
-            icon={CircleCheck}
-            title={resultMessage}
-            prompt="Nothing was removed from this device."
-          >
-            <Button label="Done" onPress={navigation.goBack} />
-          </EmptyState>
-          {rejectedRows}
-        </>
-      ) : (
-        preview && (
-          <>
-            {editableCsv && (
-              <CsvQuestions
-                options={editableCsv.options}
-                preview={preview}
-                onChange={setCsvOptions}
-              />
-            )}
-            {plan && <PlanSummary plan={plan} log={preview.log} />}
-            {rejectedRows}
-            {preview.log && <SampleRows intakes={plan?.records.intakes ?? []} />}
-            {editableCsv && (
-              <CsvColumns
-                table={editableCsv.table}
-                options={editableCsv.options}
-                onChange={setCsvOptions}
-              />
-            )}
-          </>
-        )
+      {preview && editableCsv && (
+        <CsvQuestions options={editableCsv.options} preview={preview} onChange={setCsvOptions} />
+      )}
+      {plan && <PlanSummary plan={plan} log={preview.log} />}
+      <RejectedRows rows={rejectedRows} />
+      {preview?.log && <SampleRows intakes={plan?.records.intakes ?? []} />}
+      {preview && editableCsv && (
+        <CsvColumns
+          table={editableCsv.table}
+          options={editableCsv.options}
+          onChange={setCsvOptions}
+        />
       )}
     </Screen>
   );

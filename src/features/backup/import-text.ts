@@ -15,3 +15,8 @@ export function describePlan(plan: ImportPlan): string {
   const recordCount = countRecords(plan.records);
   return recordCount > 0 ? formatCount(recordCount, 'record') : 'settings';
 }
+
+/** Unlike `formatMg`, it keeps a decimal, so that the value can be checked against the file. */
+export function formatExactMg(caffeineMg: number): string {
+  return `${caffeineMg.toLocaleString('en-GB', { maximumFractionDigits: 1 })} mg`;
+}

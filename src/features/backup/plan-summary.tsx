@@ -1,10 +1,9 @@
 import { set } from 'date-fns/set';
 import { uniq } from 'es-toolkit/array';
-import { round } from 'es-toolkit/math';
 import { upperFirst } from 'es-toolkit/string';
 import type { ReactNode } from 'react';
 
-import { formatFullDate } from './import-text';
+import { formatExactMg, formatFullDate } from './import-text';
 import { COLLECTION_NAMES, RECORD_NOUNS } from '../../domain/backup/backup-format';
 import { formatCount } from '../../domain/formatters';
 import { hasChanges, type ImportPlan } from '../../domain/import/import-plan';
@@ -54,7 +53,7 @@ export function PlanSummary({ plan, log }: PlanSummaryProps): ReactNode {
       {plan.settings && <FactRow label="Settings" value="From the backup" />}
       {summary && (
         <>
-          <FactRow label="Total caffeine" value={`${round(summary.totalMg, 1)} mg`} />
+          <FactRow label="Total caffeine" value={formatExactMg(summary.totalMg)} />
           <FactRow
             label="Dates"
             value={uniq([summary.firstTakenAt, summary.lastTakenAt].map(formatFullDate)).join(

@@ -1,7 +1,6 @@
-import { round } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
 
-import { formatFullDate } from './import-text';
+import { formatExactMg, formatFullDate } from './import-text';
 import type { Intake } from '../../domain/caffeine/schema';
 import { useFormatters } from '../../state/use-formatters';
 import { Section } from '../../ui/card';
@@ -28,7 +27,7 @@ export function SampleRows({ intakes }: { intakes: readonly Intake[] }): ReactNo
             <Text preset="label">{intake.name}</Text>
             <Caption>{formatDetail(intake)}</Caption>
           </Fill>
-          <Text>{`${round(intake.caffeineMg, 1)} mg`}</Text>
+          <Text>{formatExactMg(intake.caffeineMg)}</Text>
         </Row>
       ))}
     </Section>
