@@ -143,6 +143,7 @@ export function buildAllRecords(text: string): RecordsByCollection {
         timeOfDay: 'morning',
         createdAt: NEWEST_TIME,
         results,
+        preferences: ['coffeeOnly'],
       },
     ],
     settings: [
