@@ -3,14 +3,13 @@ import { map, type Observable } from 'rxjs';
 import {
   observeNewest,
   observePages,
+  observeQuery,
   observeRange,
   observeRecord,
   patchRecord,
-  toRecord,
   type Pages,
 } from './records';
 import type { Store } from './store';
-import { buildTimeQuery } from './time-index';
 import type { BrewSession } from '../domain/brew/session-schema';
 import { MAX_INSTANT, type Instant } from '../domain/time';
 
@@ -37,14 +36,11 @@ export function observeRecipeHistory(
   recipeId: string,
   before: Instant,
 ): Observable<BrewSession[]> {
-  const query = buildTimeQuery<BrewSession>({
+  return observeQuery(store.database.brewSessions, {
     before,
     limit: RECIPE_HISTORY_LENGTH,
     filter: { recipeId },
   });
-  return store.database.brewSessions
-    .find(query)
-    .$.pipe(map((documents) => documents.map(toRecord<BrewSession>)));
 }
 
 export function observeBeanSessions(store: Store, beanId: string): Observable<BrewSession[]> {

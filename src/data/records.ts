@@ -59,7 +59,7 @@ export function observeRecord<T>(collection: RxCollection<T>, id: string): Obser
   return collection.findOne(id).$.pipe(map((document) => document && toRecord<T>(document)));
 }
 
-function observeQuery<T>(collection: RxCollection<T>, query: TimeQuery): Observable<T[]> {
+export function observeQuery<T>(collection: RxCollection<T>, query: TimeQuery): Observable<T[]> {
   return collection
     .find(buildTimeQuery<T>(query))
     .$.pipe(map((documents) => documents.map(toRecord<T>)));

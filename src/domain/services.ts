@@ -30,7 +30,5 @@ export interface Services {
   acquireWakeLock(): () => void;
   playChime(): void;
   uses24HourClock(): boolean;
-  /** Speaks `message` through a phone's screen reader. A browser reads live regions instead. */
-  announceMessage(message: string): void;
   waitUntilIdle(): Promise<void>;
 }

@@ -1,11 +1,14 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 /** The themed background, with the app as a centred column on a wide window. */
 export function AppFrame({ children }: { children: ReactNode }): ReactNode {
   const { theme } = useUnistyles();
+  // The native root view shows behind screen transitions and the keyboard.
+  useEffect(() => void setBackgroundColorAsync(theme.colors.background), [theme]);
   return (
     <View style={styles.window}>
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />

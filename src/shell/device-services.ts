@@ -1,5 +1,4 @@
 import { randomUUID } from 'expo-crypto';
-import { AccessibilityInfo } from 'react-native';
 
 import { openStorage } from './open-storage';
 import type { Services } from '../domain/services';
@@ -12,7 +11,6 @@ import { acquireWakeLock } from '../platform/wake-lock';
 
 export const deviceServices: Services = {
   acquireWakeLock,
-  announceMessage: (message) => AccessibilityInfo.announceForAccessibility(message),
   clock,
   createId: randomUUID,
   files,

@@ -21,7 +21,7 @@ interface OpenConfirmation extends ConfirmationRequest {
 
 /** Shows the app's one toast and one confirmation dialog over `children`. */
 export function FeedbackProvider({ children }: { children: ReactNode }): ReactNode {
-  const { announceMessage, clock } = useServices();
+  const { clock } = useServices();
   const [toast, setToast] = useState<ToastRequest | null>(null);
   const [confirmation, setConfirmation] = useState<OpenConfirmation | null>(null);
   const [feedback] = useState<Feedback>({
@@ -34,10 +34,9 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactNo
 
   useEffect(() => {
     if (!toast) return;
-    announceMessage(toast.message);
     const timerId = clock.setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clock.clearTimeout(timerId);
-  }, [announceMessage, clock, toast]);
+  }, [clock, toast]);
 
   function handleUndo(): void {
     setToast(null);

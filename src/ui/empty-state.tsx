@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Icon } from './icon';
+import { IconBadge } from './icon';
 import { Heading, Text } from './text';
 
 interface EmptyStateProps {
@@ -17,9 +17,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, prompt, children }: EmptyStateProps): ReactNode {
   return (
     <View style={styles.container}>
-      <View style={styles.badge}>
-        <Icon glyph={icon} size={32} />
-      </View>
+      <IconBadge glyph={icon} />
       <Heading align="center">{title}</Heading>
       <Text color="muted" align="center">
         {prompt}
@@ -35,10 +33,5 @@ const styles = StyleSheet.create((theme) => ({
     gap: theme.space.md,
     paddingHorizontal: theme.space.lg,
     paddingVertical: 56,
-  },
-  badge: {
-    backgroundColor: theme.colors.accentTint,
-    borderRadius: theme.radius.pill,
-    padding: theme.space.xl,
   },
 }));

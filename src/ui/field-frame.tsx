@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { Caption, Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 export interface FieldProps {
   label: string;
@@ -20,6 +21,7 @@ export function FieldFrame({
   error,
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
+  useAnnouncement(error);
   return (
     <Column gap="xs">
       <Text preset="captionBold" color="muted">

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useUnistyles } from 'react-native-unistyles';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import type { ColorName } from './theme';
 
@@ -25,3 +25,16 @@ export function Icon({
     </View>
   );
 }
+
+/** A large icon on a tinted disc. */
+export function IconBadge({ glyph }: Pick<IconProps, 'glyph'>): ReactNode {
+  return (
+    <View style={styles.badge}>
+      <Icon glyph={glyph} size={36} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  badge: { backgroundColor: theme.colors.accentTint, borderRadius: theme.radius.pill, padding: 20 },
+}));

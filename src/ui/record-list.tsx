@@ -55,6 +55,7 @@ export function RecordList<T>({
       onEndReachedThreshold={2}
       recycleItems
       renderItem={({ item }) => renderRow(item)}
+      showImmediately
       showsVerticalScrollIndicator={false}
       style={LIST_STYLE}
     />

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { Button } from './button';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 interface ToastProps {
   message: string;
@@ -14,6 +15,7 @@ interface ToastProps {
 const BOTTOM_OFFSET = 148;
 
 export function Toast({ message, onUndo }: ToastProps): ReactNode {
+  useAnnouncement(message);
   return (
     <View pointerEvents="box-none" style={styles.toast}>
       <View pointerEvents="none" role="alert" style={styles.message}>

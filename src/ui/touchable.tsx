@@ -21,7 +21,8 @@ export function Touchable({ role = 'button', style, ...props }: TouchableProps):
 
   return (
     <Pressable
-      role={role}
+      // iOS has no trait for a tab, so VoiceOver would not present one as a control.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       style={({ pressed }) => [style, pressed && PRESSED_STYLE, props.disabled && DISABLED_STYLE]}
       {...(Platform.OS === 'web' && { onKeyDown: handleKeyDown })}
       {...props}

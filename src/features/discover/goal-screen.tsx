@@ -1,12 +1,26 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Armchair from 'lucide-react-native/icons/armchair';
+import CakeSlice from 'lucide-react-native/icons/cake-slice';
+import MoonStar from 'lucide-react-native/icons/moon-star';
+import Target from 'lucide-react-native/icons/target';
+import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 
-import { GOAL_ICONS } from './answer-icons';
 import { Question } from './question';
 import { GOALS, MOODS, type Goal, type Mood } from '../../domain/drinks/questions';
 import type { ScreenProps } from '../../routes';
 import { useRecommendDrinks } from '../../state/recommendations';
+import { IconBadge } from '../../ui/icon';
 import { NotFoundScreen } from '../../ui/not-found-screen';
 import { Screen } from '../../ui/screen';
+
+const GOAL_ICONS: Record<Goal, LucideIcon> = {
+  'energy boost': Zap,
+  focus: Target,
+  relax: Armchair,
+  treat: CakeSlice,
+  'wind down': MoonStar,
+};
 
 export function GoalScreen({ navigation, route }: ScreenProps<'Goal'>): ReactNode {
   const recommendDrinks = useRecommendDrinks();
@@ -23,7 +37,7 @@ export function GoalScreen({ navigation, route }: ScreenProps<'Goal'>): ReactNod
       <Question
         prompt={`You feel ${selectedMood}. What should this cup do?`}
         answers={GOALS}
-        icons={GOAL_ICONS}
+        renderPicture={(goal) => <IconBadge glyph={GOAL_ICONS[goal]} />}
         onAnswer={(goal) => showResults(selectedMood, goal)}
       />
     </Screen>

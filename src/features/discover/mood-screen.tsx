@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { MOOD_ICONS } from './answer-icons';
+import { MoodArt } from './mood-art';
 import { Question } from './question';
 import { MOODS } from '../../domain/drinks/questions';
 import type { ScreenProps } from '../../routes';
@@ -24,7 +24,7 @@ export function MoodScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
             : 'Two taps to a drink that matches.'
         }
         answers={MOODS}
-        icons={MOOD_ICONS}
+        renderPicture={(mood) => <MoodArt mood={mood} />}
         onAnswer={(mood) => navigation.navigate('Goal', { mood })}
       />
     </Screen>

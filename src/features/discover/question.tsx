@@ -1,19 +1,17 @@
 import { chunk } from 'es-toolkit/array';
 import { upperFirst } from 'es-toolkit/string';
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useHaptics } from '../../state/use-haptics';
-import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 
 interface QuestionProps<Answer extends string> {
   prompt: string;
   answers: readonly Answer[];
-  icons: Record<Answer, LucideIcon>;
+  renderPicture: (answer: Answer) => ReactNode;
   onAnswer: (answer: Answer) => void;
 }
 
@@ -21,7 +19,7 @@ interface QuestionProps<Answer extends string> {
 export function Question<Answer extends string>({
   prompt,
   answers,
-  icons,
+  renderPicture,
   onAnswer,
 }: QuestionProps<Answer>): ReactNode {
   const haptics = useHaptics();
@@ -39,9 +37,7 @@ export function Question<Answer extends string>({
           <View key={pair[0]} style={styles.row}>
             {pair.map((answer) => (
               <Touchable key={answer} onPress={() => selectAnswer(answer)} style={styles.chip}>
-                <View style={styles.badge}>
-                  <Icon glyph={icons[answer]} size={28} />
-                </View>
+                {renderPicture(answer)}
                 <Text preset="heading" align="center">
                   {upperFirst(answer)}
                 </Text>
@@ -64,13 +60,8 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radius.card,
     borderWidth: 1,
     flex: 1,
-    gap: theme.space.sm,
+    gap: theme.space.xs,
     justifyContent: 'center',
     paddingVertical: theme.space.sm,
-  },
-  badge: {
-    backgroundColor: theme.colors.accentTint,
-    borderRadius: theme.radius.pill,
-    padding: 14,
   },
 }));

@@ -19,6 +19,7 @@ import { Icon } from '../../../ui/icon';
 import { Fill, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { Touchable } from '../../../ui/touchable';
+import { WEB_LIVE_REGION } from '../../../ui/use-announcement';
 
 interface BrewBarProps {
   brew: ActiveBrew;
@@ -47,7 +48,7 @@ export function BrewBar({ brew, isHidden, onPress }: BrewBarProps): ReactNode {
       <Row gap="sm" wraps>
         <Icon glyph={Timer} color="onAccent" />
         <Fill minWidth={100}>
-          <Text preset="captionBold" color="onAccent" aria-live="polite">
+          <Text preset="captionBold" color="onAccent" aria-live={WEB_LIVE_REGION}>
             {joinDetails(brew.recipe.name, step?.title)}
           </Text>
         </Fill>

@@ -23,6 +23,7 @@ import { Column } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
 import { Caption, Heading, Text } from '../../../ui/text';
+import { WEB_LIVE_REGION } from '../../../ui/use-announcement';
 import { TipCard } from '../tip-card';
 
 function describeNextStep({ recipe, parameters }: ActiveBrew, stepIndex: number): string {
@@ -78,7 +79,7 @@ export function StepView({ brew }: { brew: ActiveBrew }): ReactNode {
         />
       }
     >
-      <Column aria-live="polite" gap="none">
+      <Column aria-live={WEB_LIVE_REGION} gap="none">
         <Caption align="center">
           Step {stepIndex + 1} of {steps.length}
         </Caption>

@@ -5,10 +5,11 @@ import { getStageIndex, isLongStage, type TimerState } from '../../../domain/bre
 import { useSendTimerEvent } from '../../../state/brew-timer';
 import { useServices, useSettings } from '../../../state/contexts';
 import { useHaptics } from '../../../state/use-haptics';
+import { useAnnouncement } from '../../../ui/use-announcement';
 
 /** What a brew does on every screen: it stores and signals stage ends, and keeps the screen on. */
 export function useBrewEffects(brew: ActiveBrew, liveTimer: TimerState): void {
-  const { acquireWakeLock, announceMessage, playChime } = useServices();
+  const { acquireWakeLock, playChime } = useServices();
   const { chime } = useSettings();
   const haptics = useHaptics();
   const sendEvent = useSendTimerEvent(brew.id);
@@ -29,10 +30,7 @@ export function useBrewEffects(brew: ActiveBrew, liveTimer: TimerState): void {
   }, [isStoredTimerStale, stageIndex]);
 
   const announcement = step ? `${step.title}. ${step.text}` : `${brew.recipe.name} is ready`;
-  const hasStarted = liveTimer.status !== 'idle';
-  useEffect(() => {
-    if (hasStarted) announceMessage(announcement);
-  }, [announceMessage, announcement, hasStarted, stageIndex]);
+  useAnnouncement(liveTimer.status === 'idle' ? undefined : announcement);
 
   const needsScreen = liveTimer.status === 'running' && step !== undefined && !isLongStage(step);
   useEffect(() => (needsScreen ? acquireWakeLock() : undefined), [acquireWakeLock, needsScreen]);
