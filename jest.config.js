@@ -16,6 +16,8 @@ const TRANSFORMED_PACKAGES = [
   '@wuba',
   'echarts',
   'zrender',
+  'lucide-react-native',
+  'mingo',
 ];
 
 const nodeProject = {
@@ -35,6 +37,11 @@ function createPhoneProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    // Jest ignores the `react-native` field through which Metro finds this module's worklets.
+    moduleNameMapper: {
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: [
       'react-native/Libraries/Core/setUpGlobals',
@@ -44,8 +51,11 @@ function createPhoneProject(platform) {
     ],
     setupFilesAfterEnv: ['<rootDir>/test/support/phone-setup.ts'],
     testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+    // Skia's environment omits these, and packages would resolve to their browser builds.
+    testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
     testMatch: ['<rootDir>/test/screens/**/*.test.{ts,tsx}'],
     transform: {
+      '\\.mjs$': ['babel-jest', { configFile: false, plugins: MODULE_PLUGINS }],
       // The app's own source goes through the React Compiler, as it does in a build.
       '^(?!.*node_modules).*\\.tsx?$': [
         'babel-jest',

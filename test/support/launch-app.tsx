@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, Linking, Platform } from 'react-native';
 
 import { FakeClock } from './fake-clock';
 import { createFakeFiles } from './fake-files';
@@ -84,7 +84,6 @@ export async function launchApp({
     },
     playChime: jest.fn(),
     uses24HourClock: () => uses24HourClock,
-    announceMessage: jest.fn(),
     // Never idle, so a test loads only the screens that it opens.
     waitUntilIdle: () => new Promise<void>(() => {}),
   };
@@ -100,12 +99,14 @@ export async function launchApp({
     await seedStore(store);
     await closeStore(store);
   }
+  const announceMessage = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
   jest.mocked(Linking.getInitialURL).mockResolvedValue(url ?? null);
   await mountApp();
 
   return {
     ...services,
     storage,
+    announceMessage,
     isScreenKeptOn: () => wakeLockCount > 0,
     /** Time passes in the foreground, in steps so that the app reacts on the way. */
     async advanceTime(durationMs: number, stepMs = durationMs) {
@@ -137,7 +138,7 @@ export function pressButton(name: string | RegExp, index = 0) {
 }
 
 export function openTab(name: string) {
-  return pressControl('tab', name);
+  return pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);
 }
 
 export async function fillField(label: string, text: string) {

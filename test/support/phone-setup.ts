@@ -17,6 +17,12 @@ beforeEach(() => {
 });
 afterEach(() => expect(loggedErrors).toEqual([]));
 
+// The chart library calls `SkPath` methods that this Skia version deprecates; see docs/phone.md.
+const logWarning = console.warn;
+console.warn = (...args) => {
+  if (!/SkPath\.\w+\(\) is deprecated/.test(args[0])) logWarning(...args);
+};
+
 // CanvasKit has no system fonts, and the chart's labels need one.
 const fontProvider = Skia.TypefaceFontProvider.Make();
 const fontData = Skia.Data.fromBytes(readFileSync('public/fonts/Fraunces-SemiBold.ttf'));
