@@ -9,8 +9,11 @@ import type { Store } from './store';
 import { buildTimeQuery, type TimeQuery } from './time-index';
 import type { BackupRecord, CollectionName, RecordTypes } from '../domain/backup/backup-format';
 import { isNewer } from '../domain/backup/merge';
-import { BATCH_SIZE, type ProgressReporter } from '../domain/backup/progress';
+import type { ProgressReporter } from '../domain/backup/progress';
 import type { Instant } from '../domain/time';
+
+/** Larger than a write batch: in a browser, each query has a high fixed cost. */
+const PAGE_SIZE = 2000;
 
 /** Queries the storage instance, so that RxDB's caches do not retain a whole history afterwards. */
 async function queryRecords<T>(collection: RxCollection, query: TimeQuery): Promise<T[]> {
@@ -35,8 +38,8 @@ export async function readCollection<Name extends CollectionName>(
   const records: StoredRecord[] = [];
   let before: Instant | undefined;
   while (true) {
-    const page = await queryRecords<StoredRecord>(collection, { before, limit: BATCH_SIZE });
-    const lastRecord = page[BATCH_SIZE - 1];
+    const page = await queryRecords<StoredRecord>(collection, { before, limit: PAGE_SIZE });
+    const lastRecord = page[PAGE_SIZE - 1];
     if (!lastRecord) return records.concat(page);
 
     // The page may end among records with equal times, so its last instant is read separately.

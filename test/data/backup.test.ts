@@ -90,7 +90,7 @@ test('a failed share does not count as a backup', async () => {
 
 test('an export holds each record once when equal times span its pages', async () => {
   const store = await openTestStore();
-  const intakes = buildIntakes(1700).map((intake, index) => ({ ...intake, takenAt: index % 3 }));
+  const intakes = buildIntakes(4500).map((intake, index) => ({ ...intake, takenAt: index % 3 }));
   await store.database.intakes.bulkInsert(intakes);
   const files = createFakeFiles();
   await exportBackup(store, files, ignoreProgress);

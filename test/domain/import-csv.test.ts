@@ -44,6 +44,7 @@ describe('layout', () => {
     ['tabs and carriage returns', 'Time\tDrink\tcaffeineMg\r2026-11-02 8:00\tTea\t47.5 mg\r'],
     ['a dated title', 'Exported,2027-01-01\n\nWhen,Item,Caffeine\n2026-11-02 8:00,Tea,4.75E+01'],
     ['German headers', 'Datum;Uhrzeit;Getränk;Koffein (mg)\n2026-11-02;8:00;Tea;４７,５'],
+    ['a zone in a header', 'Time (UTC+2),drink,mg\n2026-11-02 10:00,Tea,47.5'],
     ['trailing delimiters', 'date,drink,mg\n2026-11-02 8:00, Tea ,47.5,,'],
   ])('parses a file with %s', async (_, text) => {
     expect((await parseFile(createCsvFile(text))).summaries).toEqual(['2 Nov 08:00 Tea 47.5']);
@@ -106,6 +107,15 @@ describe('rejected rows', () => {
       { location: 'Line 2', cause: expect.stringContaining(expectedCause) },
     ]);
     expect(summaries).toEqual(['3 Nov 12:00 Filter 1000']);
+  });
+
+  test('lists a data row above the header, but not a title', async () => {
+    const { log } = await parseFile(
+      createCsvFile('Exported,2027-01-01', '2026-11-02,95', 'date,mg', '2026-11-03,95'),
+    );
+    expect(log?.rejectedRows).toEqual([
+      { location: 'Line 2', cause: 'This row is above the column names.' },
+    ]);
   });
 
   test('counts titles, blank lines and multi-line cells in line numbers', async () => {

@@ -61,8 +61,12 @@ test.each(['2026-07-02 09:00', '46205.375'])('parses %s in the device’s zone',
   expect(parseToIso(dateText)).toBe('2026-07-02T08:00:00.000Z');
 });
 
-test('applies a zone cell to a time without a zone', () => {
-  expect(parseToIso('2026-07-02', '09:00', 'UTC-04:00')).toBe('2026-07-02T13:00:00.000Z');
+test.each([
+  ['2026-07-02 09:00', 'UTC-04:00', '2026-07-02T13:00:00.000Z'],
+  ['2026-07-02 00:30', 'America/New_York', '2026-07-02T04:30:00.000Z'],
+  ['2026-03-08 03:30', 'America/New_York', '2026-03-08T07:30:00.000Z'],
+])('parses %s with the zone cell %s', (dateText, zoneText, expected) => {
+  expect(parseToIso(dateText, '', zoneText)).toBe(expected);
 });
 
 test('assumes local noon for a date without a time', () => {
@@ -83,7 +87,7 @@ test.each([
   ['2026-11-02', '13:00 AM', '“13:00 AM” isn’t a time'],
   ['2026-11-02', '0.25', '“0.25” isn’t a time'],
   ['2026-11-02', 'morning', '“morning” isn’t a time'],
-  ['2026-11-02', '08:00 IST', 'The time zone “ist”'],
+  ['2026-11-02', '08:00 IST', '“ist” isn’t a time zone'],
 ])('rejects the date "%s" with the time "%s"', (dateText, timeText, expectedCause) => {
   expect(() => parseToIso(dateText, timeText)).toThrow(expectedCause);
 });

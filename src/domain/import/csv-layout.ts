@@ -2,6 +2,7 @@ import { maxBy } from 'es-toolkit/array';
 
 import { detectColumns } from './columns';
 import { isDateText } from './date-text';
+import { parseNumberCell } from './number-cell';
 
 /** Exceeds any plausible cell count, so that recognized headers outrank a row's width. */
 const RECOGNIZED_HEADER_SCORE = 1000;
@@ -16,6 +17,11 @@ export interface TableStart {
 
 function countFilledCells(cells: readonly string[]): number {
   return cells.filter((cell) => cell.trim() !== '').length;
+}
+
+/** A title can have a date, but only a data row has both a date and a number. */
+export function isDataRow(cells: readonly string[]): boolean {
+  return cells.some(isDateText) && cells.some((cell) => parseNumberCell(cell) !== null);
 }
 
 function scoreRow(cells: readonly string[], rowIndex: number): TableStart {

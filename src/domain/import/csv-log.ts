@@ -10,6 +10,8 @@ import { parseExportedNumber, parseNumberCell } from './number-cell';
 import { scaleProgress, type ProgressReporter } from '../backup/progress';
 import type { Settings } from '../settings/schema';
 
+const HEADER_ZONE_PATTERN = /(utc|gmt)(\s*[+-][\d:]+)?/i;
+
 /** What the user can correct in the preview. */
 export interface CsvOptions {
   columns: ColumnMapping;
@@ -30,7 +32,7 @@ export function detectCsvOptions(table: CsvTable): CsvOptions {
 }
 
 function getHeader(table: CsvTable, columnIndex: number | undefined): string {
-  return columnIndex === undefined ? '' : normalizeHeader(table.headers[columnIndex] ?? '');
+  return columnIndex === undefined ? '' : (table.headers[columnIndex] ?? '');
 }
 
 export async function parseCsvLog(
@@ -56,8 +58,8 @@ export async function parseCsvLog(
     columns,
     columnCount: table.headers.length,
     dateOrder,
-    headerZoneText: /\b(utc|gmt)\b/.exec(timestampHeaders)?.[0] ?? '',
-    headerVolumeUnit: findVolumeUnit(getHeader(table, columns.volume)),
+    headerZoneText: HEADER_ZONE_PATTERN.exec(timestampHeaders)?.[0] ?? '',
+    headerVolumeUnit: findVolumeUnit(normalizeHeader(getHeader(table, columns.volume))),
     assumedVolumeUnit: options.volumeUnit,
     parseNumber: parseMetadata ? parseExportedNumber : parseNumberCell,
     parseMetadata,

@@ -65,7 +65,7 @@ function parseSipMinutes(text: string): number {
 
 /** Throws an `ImportError` that names the cause if `row` is invalid. */
 export function parseCsvRow(row: CsvRow, context: RowContext): ParsedRow {
-  if (row.hasInvalidQuotes) throw new ImportError('A quotation mark is unclosed or misplaced.');
+  if (row.errorMessage) throw new ImportError(row.errorMessage);
   if (hasShiftedCells(row, context)) {
     throw new ImportError(
       'There are more values than columns. Put a value with a comma in quotes.',
@@ -77,7 +77,7 @@ export function parseCsvRow(row: CsvRow, context: RowContext): ParsedRow {
     {
       dateText: getValueCell(row, columns.date),
       timeText: getValueCell(row, columns.time),
-      zoneText: getValueCell(row, columns.zone) || context.headerZoneText,
+      zoneText: context.headerZoneText || getValueCell(row, columns.zone),
     },
     context.dateOrder,
   );

@@ -1,7 +1,7 @@
 import { maxBy } from 'es-toolkit/array';
 import Papa from 'papaparse';
 
-import { findTableStart, type TableStart } from './csv-layout';
+import { findTableStart, isDataRow, type TableStart } from './csv-layout';
 import { ImportError } from './import-error';
 import { unescapeCell } from '../backup/csv-escaping';
 import type { ProgressReporter } from '../backup/progress';
@@ -13,11 +13,15 @@ const HEADER_SEARCH_LINE_COUNT = 50;
 /** Also the most lines that one quoted cell can span. */
 const CHUNK_LINE_COUNT = 200;
 
+const INVALID_QUOTES_MESSAGE = 'A quotation mark is unclosed or misplaced.';
+const ABOVE_HEADER_MESSAGE = 'This row is above the column names.';
+
 export interface CsvRow {
   /** The 1-based line of the file on which the row starts. */
   lineNumber: number;
   cells: string[];
-  hasInvalidQuotes: boolean;
+  /** Set if the row is invalid under any column mapping. */
+  errorMessage?: string;
 }
 
 export interface CsvTable {
@@ -40,7 +44,7 @@ function parseChunk(
   const errorRowIndex = errors[0]?.row;
   // Reject one line only: an unclosed quote would otherwise consume all the rows after it.
   if (errorRowIndex === 0) {
-    const row = { lineNumber: startIndex + 1, cells: [], hasInvalidQuotes: true };
+    const row = { lineNumber: startIndex + 1, cells: [], errorMessage: INVALID_QUOTES_MESSAGE };
     return { rows: [row], nextIndex: startIndex + 1 };
   }
 
@@ -49,7 +53,7 @@ function parseChunk(
   let lineIndex = startIndex;
   for (const cells of data.slice(0, errorRowIndex)) {
     const content = cells.join('');
-    if (content.trim()) rows.push({ lineNumber: lineIndex + 1, cells, hasInvalidQuotes: false });
+    if (content.trim()) rows.push({ lineNumber: lineIndex + 1, cells });
     lineIndex += content.split('\n').length;
   }
   return { rows, nextIndex: errors.length > 0 ? lineIndex : startIndex + chunkLines.length };
@@ -98,9 +102,16 @@ export async function parseCsvTable(
   const { delimiter, rowIndex, hasHeader } = await detectLayout(lines);
   const rows = await parseRows(lines, delimiter, reportProgress);
   const firstCells = rows[rowIndex]?.cells ?? [];
-  return hasHeader
-    ? { headers: firstCells.map((cell) => cell.trim()), rows: rows.slice(rowIndex + 1) }
-    : { headers: firstCells.map(() => ''), rows: rows.slice(rowIndex) };
+  if (!hasHeader) return { headers: firstCells.map(() => ''), rows: rows.slice(rowIndex) };
+
+  const misplacedRows = rows
+    .slice(0, rowIndex)
+    .filter((row) => isDataRow(row.cells))
+    .map((row) => ({ ...row, errorMessage: ABOVE_HEADER_MESSAGE }));
+  return {
+    headers: firstCells.map((cell) => cell.trim()),
+    rows: [...misplacedRows, ...rows.slice(rowIndex + 1)],
+  };
 }
 
 /** The trimmed, unescaped cell of `row` at `columnIndex`, or an empty string if there is none. */

@@ -17,28 +17,6 @@ const COMPACT_TIME_PATTERN = /^(\d{2})(\d{2})(\d{2})?(?![\d:])/;
 /** A spreadsheet's unformatted time: "0.25" is 06:00, and must not be parsed as 00:25. */
 const DAY_FRACTION_PATTERN = /^0\.\d+$/;
 
-const OFFSET_PATTERN = /^(?:utc|gmt)?\s*([+-])(0?\d|1[0-4])(?::?([0-5]\d))?(?:\s*[([].*)?$/;
-
-/** The zone names of RFC 5322, and those of western and central Europe. */
-const ZONE_OFFSETS_H = new Map(
-  Object.entries({
-    z: 0,
-    utc: 0,
-    gmt: 0,
-    bst: 1,
-    cet: 1,
-    cest: 2,
-    est: -5,
-    edt: -4,
-    cst: -6,
-    cdt: -5,
-    mst: -7,
-    mdt: -6,
-    pst: -8,
-    pdt: -7,
-  }),
-);
-
 /** Parses a 12- or 24-hour time. Returns `null` if `text` is invalid. */
 export function parseTime(text: string): ParsedTime | null {
   const normalized = text
@@ -60,16 +38,4 @@ export function parseTime(text: string): ParsedTime | null {
   const hour = meridiem ? (clockHour % 12) + (meridiem === 'p' ? 12 : 0) : clockHour;
   const millisecond = Number(fractionText.padEnd(3, '0').slice(0, 3));
   return { hour, minute, second, millisecond, zoneText };
-}
-
-/** Parses "Z", "CET", "+01:00" or "UTC-5" into minutes east of UTC. Returns `null` if unknown. */
-export function parseOffsetMinutes(text: string): number | null {
-  const normalized = text.toLowerCase();
-  const namedOffsetH = ZONE_OFFSETS_H.get(normalized);
-  if (namedOffsetH !== undefined) return namedOffsetH * 60;
-
-  const match = OFFSET_PATTERN.exec(normalized);
-  if (!match) return null;
-  const [, sign, hours, minutes = '0'] = match;
-  return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
 }

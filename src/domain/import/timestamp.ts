@@ -1,8 +1,9 @@
 import { parseDate, type DateOrder, type ParsedDate } from './date-text';
 import { ImportError, quoteValue } from './import-error';
 import { ASSUMED_HOUR } from './limits';
-import { parseOffsetMinutes, parseTime, type ParsedTime } from './time-text';
-import { MINUTE_MS, SECOND_MS, type Instant } from '../time';
+import { parseTime, type ParsedTime } from './time-text';
+import { convertFromZone } from './time-zone';
+import { SECOND_MS, type Instant } from '../time';
 
 const UNIX_SECONDS_PATTERN = /^\d{10}(\.\d+)?$/;
 const UNIX_MILLISECONDS_PATTERN = /^\d{13}$/;
@@ -37,12 +38,14 @@ function convertToInstant(date: ParsedDate, time: ParsedTime, zoneText: string):
   if (!zoneText)
     return new Date(year, monthIndex, day, hour, minute, second, millisecond).getTime();
 
-  const offsetMinutes = parseOffsetMinutes(zoneText);
-  if (offsetMinutes === null) {
-    throw new ImportError(`The time zone ${quoteValue(zoneText)} isn’t an offset such as +01:00.`);
-  }
   const wallClockMs = Date.UTC(year, monthIndex, day, hour, minute, second, millisecond);
-  return wallClockMs - offsetMinutes * MINUTE_MS;
+  const instant = convertFromZone(wallClockMs, zoneText);
+  if (instant === null) {
+    throw new ImportError(
+      `${quoteValue(zoneText)} isn’t a time zone such as +01:00 or Europe/Paris.`,
+    );
+  }
+  return instant;
 }
 
 /** Chooses between the time in the date cell and the one in the time cell. */

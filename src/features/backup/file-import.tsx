@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileX from 'lucide-react-native/icons/file-x';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { CsvColumns } from './csv-columns';
 import { CsvQuestions } from './csv-questions';
@@ -14,7 +14,6 @@ import type { PickedFile } from '../../domain/files';
 import { formatCount } from '../../domain/formatters';
 import { hasChanges, type ImportPlan } from '../../domain/import/import-plan';
 import type { Navigation } from '../../routes';
-import { useServices } from '../../state/contexts';
 import { useFeedback } from '../../state/feedback';
 import { useImport } from '../../state/use-import';
 import { Button } from '../../ui/button';
@@ -22,6 +21,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Caption } from '../../ui/text';
+import { useAnnouncement } from '../../ui/use-announcement';
 
 interface FileImportProps {
   file: PickedFile;
@@ -31,7 +31,6 @@ interface FileImportProps {
 /** The Import screen for one file: its check, its preview and its result. */
 export function FileImport({ file, onChooseFile }: FileImportProps): ReactNode {
   const navigation = useNavigation<Navigation>();
-  const { announceMessage } = useServices();
   const { showToast } = useFeedback();
   const { source, preview, errorMessage, checkProgress, writeProgress, setCsvOptions, writePlan } =
     useImport(file);
@@ -39,10 +38,7 @@ export function FileImport({ file, onChooseFile }: FileImportProps): ReactNode {
   const plan = preview?.plan;
   const rejectedRows = preview?.log?.rejectedRows ?? [];
 
-  const announcement = errorMessage ?? resultMessage;
-  useEffect(() => {
-    if (announcement) announceMessage(announcement);
-  }, [announceMessage, announcement]);
+  useAnnouncement(errorMessage ?? resultMessage);
 
   async function handleImport(confirmedPlan: ImportPlan): Promise<void> {
     if (!(await writePlan(confirmedPlan))) return;
