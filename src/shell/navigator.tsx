@@ -13,7 +13,7 @@ import { PUSH_SCREENS, TABS, type PushScreenName } from './screens';
 import { TabBar } from './tab-bar';
 import type { ScreenParams, TabName, TabParams } from '../routes';
 import { useServices } from '../state/contexts';
-import { preloadLazyComponents } from '../ui/lazy-component';
+import { runPreloadQueue } from '../ui/lazy-component';
 
 // Off by default on web, where hidden tabs would then stay reachable by keyboard.
 if (Platform.OS === 'web') enableScreens();
@@ -27,7 +27,7 @@ export function Navigator(): ReactNode {
 
   function handleReady(): void {
     hideSplashScreen();
-    void preloadLazyComponents(waitUntilIdle);
+    void runPreloadQueue(waitUntilIdle);
   }
 
   return (

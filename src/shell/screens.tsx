@@ -8,7 +8,8 @@ import type { ComponentType, ReactNode } from 'react';
 
 import { MoodScreen } from '../features/discover/mood-screen';
 import type { ScreenParams, ScreenProps, TabName } from '../routes';
-import { createLazyComponent as lazy } from '../ui/lazy-component';
+import { loadBackupModule } from '../state/backup-module';
+import { createLazyComponent as lazy, queuePreload } from '../ui/lazy-component';
 
 interface ScreenDefinition<Name extends keyof ScreenParams> {
   path: string;
@@ -120,6 +121,7 @@ export const PUSH_SCREENS: { [Name in PushScreenName]: ScreenDefinition<Name> } 
 
 const SettingsScreen = lazy(() => import('../features/settings/settings-screen'), 'SettingsScreen');
 const BackupSection = lazy(() => import('../features/backup/backup-section'), 'BackupSection');
+queuePreload(loadBackupModule);
 
 function SettingsWithBackup(): ReactNode {
   return <SettingsScreen backupSection={<BackupSection />} />;

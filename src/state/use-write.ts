@@ -3,8 +3,7 @@ import { useRef } from 'react';
 import { useServices, useStore } from './contexts';
 import { useFeedback } from './feedback';
 import type { Store } from '../data/store';
-
-const DOUBLE_TAP_WINDOW_MS = 350;
+import { DOUBLE_TAP_WINDOW_MS } from '../domain/double-tap';
 
 interface UndoOffer<T> {
   message: string;

@@ -7,6 +7,10 @@ interface LoadResult {
 
 const preloadQueue: (() => Promise<unknown>)[] = [];
 
+export function queuePreload(loadModule: () => Promise<unknown>): void {
+  preloadQueue.push(loadModule);
+}
+
 /**
  * Like `React.lazy`, but without Suspense: a preloaded component renders at once, and one that is
  * not appears as soon as it loads, where Suspense would hold it back for up to 300 ms.
@@ -25,7 +29,7 @@ export function createLazyComponent<Module, Name extends keyof Module>(
       return { error };
     }
   }
-  preloadQueue.push(loadComponent);
+  queuePreload(loadComponent);
 
   function LazyComponent(props: object): ReactNode {
     const [{ Component, error }, setResult] = useState(() => cachedResult);
@@ -38,10 +42,11 @@ export function createLazyComponent<Module, Name extends keyof Module>(
   return LazyComponent as Module[Name];
 }
 
-/** Loads every lazy component, one per idle period, including those declared by loaded modules. */
-export async function preloadLazyComponents(waitUntilIdle: () => Promise<void>): Promise<void> {
+/** Loads every queued module, one per idle period, including those that loaded modules queue. */
+export async function runPreloadQueue(waitUntilIdle: () => Promise<void>): Promise<void> {
   while (preloadQueue.length > 0) {
     await waitUntilIdle();
-    await preloadQueue.shift()?.();
+    // A module that fails to preload is requested again when it is needed.
+    await preloadQueue.shift()?.().catch(console.warn);
   }
 }

@@ -26,6 +26,7 @@ export function UsualDrinksRow({ drinks, onLog }: UsualDrinksRowProps): ReactNod
         <Touchable
           key={drink.name}
           aria-label={`Log ${drink.name}`}
+          ignoresDoubleTap
           onPress={() => onLog(drink)}
           style={styles.button}
         >
