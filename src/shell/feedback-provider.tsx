@@ -11,7 +11,8 @@ import {
 import { Button } from '../ui/button';
 import { Dialog } from '../ui/dialog';
 import { Text } from '../ui/text';
-import { Toast } from '../ui/toast';
+import { ToastContext } from '../ui/toast';
+import { useAnnouncement } from '../ui/use-announcement';
 
 const TOAST_DURATION_MS = 7000;
 
@@ -19,7 +20,7 @@ interface OpenConfirmation extends ConfirmationRequest {
   resolve: (isConfirmed: boolean) => void;
 }
 
-/** Shows the app's one toast and one confirmation dialog over `children`. */
+/** Holds the app's one toast and one confirmation dialog. */
 export function FeedbackProvider({ children }: { children: ReactNode }): ReactNode {
   const { clock } = useServices();
   const [toast, setToast] = useState<ToastRequest | null>(null);
@@ -32,6 +33,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactNo
     },
   });
 
+  useAnnouncement(toast?.message);
   useEffect(() => {
     if (!toast) return;
     const timerId = clock.setTimeout(() => setToast(null), TOAST_DURATION_MS);
@@ -50,10 +52,9 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactNo
 
   return (
     <FeedbackContext value={feedback}>
-      {children}
-      {toast && (
-        <Toast key={toast.message} message={toast.message} onUndo={toast.onUndo && handleUndo} />
-      )}
+      <ToastContext value={toast && { message: toast.message, onUndo: toast.onUndo && handleUndo }}>
+        {children}
+      </ToastContext>
       {confirmation && (
         <Dialog
           title={confirmation.title}

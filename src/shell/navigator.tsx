@@ -1,8 +1,14 @@
 import { createBottomTabNavigator, type BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import type { ComponentType, ReactNode } from 'react';
+import { use, type ComponentType, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useUnistyles } from 'react-native-unistyles';
@@ -14,6 +20,7 @@ import { TabBar } from './tab-bar';
 import type { ScreenParams, TabName, TabParams } from '../routes';
 import { useServices } from '../state/contexts';
 import { runPreloadQueue } from '../ui/lazy-component';
+import { ToastContext } from '../ui/toast';
 
 // Off by default on web, where hidden tabs would then stay reachable by keyboard.
 if (Platform.OS === 'web') enableScreens();
@@ -53,11 +60,7 @@ export function Navigator(): ReactNode {
 function TabStack({ route: tab }: BottomTabScreenProps<TabParams>): ReactNode {
   return (
     <Stack.Navigator
-      screenLayout={({ children, navigation, route }) => (
-        <RecoveryBoundary onBack={route.name === 'Home' ? undefined : navigation.goBack}>
-          {children}
-        </RecoveryBoundary>
-      )}
+      screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
       screenOptions={{ headerShown: false }}
     >
       <Stack.Screen name="Home" component={TABS[tab.name].component} />
@@ -69,5 +72,20 @@ function TabStack({ route: tab }: BottomTabScreenProps<TabParams>): ReactNode {
         />
       ))}
     </Stack.Navigator>
+  );
+}
+
+/** Contains a screen's errors, and gives the toast only to the screen in view. */
+function ScreenFrame({ children }: { children: ReactNode }): ReactNode {
+  const navigation = useNavigation();
+  const isFirstScreen = useRoute().name === 'Home';
+  const isFocused = useIsFocused();
+  const toast = use(ToastContext);
+  return (
+    <ToastContext value={isFocused ? toast : null}>
+      <RecoveryBoundary onBack={isFirstScreen ? undefined : navigation.goBack}>
+        {children}
+      </RecoveryBoundary>
+    </ToastContext>
   );
 }

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { IconButton } from './button';
 import { Fill } from './layout';
 import { Heading } from './text';
+import { Toast } from './toast';
 
 export interface ScreenLayoutProps {
   title: string;
@@ -45,18 +46,21 @@ export function Screen({
           </Fill>
           {actions}
         </View>
-        {hasList ? (
-          <View style={styles.listContent}>{children}</View>
-        ) : (
-          <ScrollView
-            contentContainerStyle={styles.scrollContent}
-            keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
-            keyboardShouldPersistTaps="handled"
-            tabIndex={SCROLL_TAB_INDEX}
-          >
-            {children}
-          </ScrollView>
-        )}
+        <View style={styles.fill}>
+          {hasList ? (
+            <View style={styles.listContent}>{children}</View>
+          ) : (
+            <ScrollView
+              contentContainerStyle={styles.scrollContent}
+              keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
+              keyboardShouldPersistTaps="handled"
+              tabIndex={SCROLL_TAB_INDEX}
+            >
+              {children}
+            </ScrollView>
+          )}
+          <Toast />
+        </View>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>

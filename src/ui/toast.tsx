@@ -1,24 +1,26 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Button } from './button';
 import { Text } from './text';
-import { useAnnouncement } from './use-announcement';
 
-interface ToastProps {
+interface ToastContent {
   message: string;
   onUndo?: () => void;
 }
 
-// Clears the tab bar and a screen's footer, so the toast never covers Save.
-const BOTTOM_OFFSET = 148;
+/** The toast that the `Screen` below should show. */
+export const ToastContext = createContext<ToastContent | null>(null);
 
-export function Toast({ message, onUndo }: ToastProps): ReactNode {
-  useAnnouncement(message);
+/** Floats at the bottom of its parent, which in a `Screen` is just above the main action. */
+export function Toast(): ReactNode {
+  const toast = use(ToastContext);
+  if (!toast) return null;
+  const { message, onUndo } = toast;
   return (
     <View pointerEvents="box-none" style={styles.toast}>
-      <View pointerEvents="none" role="alert" style={styles.message}>
+      <View key={message} pointerEvents="none" role="alert" style={styles.message}>
         <Text preset="label" color="background">
           {message}
         </Text>
@@ -28,12 +30,12 @@ export function Toast({ message, onUndo }: ToastProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create((theme, runtime) => ({
+const styles = StyleSheet.create((theme) => ({
   toast: {
     alignItems: 'center',
     backgroundColor: theme.colors.text,
     borderRadius: 30,
-    bottom: Math.max(runtime.insets.bottom, runtime.insets.ime) + BOTTOM_OFFSET,
+    bottom: theme.space.sm,
     flexDirection: 'row',
     left: theme.space.lg,
     padding: 6,

@@ -135,6 +135,7 @@ describe('volumes', () => {
     ['Volume (mL)', '354.882', 354.882],
     ['Volume (ml)', '1.200', 1200],
     ['Size', '0.330 l', 330],
+    ['size_oz', '1.6E+01', 473.2],
   ])('converts %s of %s', async (headers, cells, expectedMl) => {
     const { log } = await parseFile(createCsvFile(`date,mg,${headers}`, `2026-11-02,95,${cells}`));
     expect(log?.intakes[0]?.volumeMl).toBe(expectedMl);

@@ -1,6 +1,6 @@
 import type { Files, OutputFile, PickedFile } from '../../src/domain/files';
 
-export interface FakeFiles extends Files {
+interface FakeFiles extends Files {
   /** What the picker returns. `null` models a user who cancels it. */
   pickedFile: PickedFile | null;
   /** Every file that was shared, oldest first. */

@@ -53,9 +53,9 @@ export function parseVolumeMl(
   parseNumber: NumberParser,
 ): number | null {
   // Only millilitres reach the thousands: "1.250" litres has a decimal point.
-  const volumeMl =
-    unit === 'ml'
-      ? (parseNumber(numberText) ?? 0)
-      : round((parseDecimal(numberText) ?? 0) * ML_PER_UNIT[unit], 1);
+  const decimal = unit === 'ml' ? null : parseDecimal(numberText);
+  const value = decimal ?? parseNumber(numberText);
+  if (value === null) return null;
+  const volumeMl = unit === 'ml' ? value : round(value * ML_PER_UNIT[unit], 1);
   return volumeMl > 0 && volumeMl <= MAX_VOLUME_ML ? volumeMl : null;
 }

@@ -20,7 +20,7 @@ export function MoodScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
       <Question
         prompt={
           hasUsualDrinks
-            ? 'Find a drink to match, or log a usual below.'
+            ? 'Find a drink, or log a usual below.'
             : 'Two taps to a drink that matches.'
         }
         answers={MOODS}

@@ -62,6 +62,7 @@ const styles = StyleSheet.create((theme) => ({
     flex: 1,
     gap: theme.space.xs,
     justifyContent: 'center',
+    paddingHorizontal: theme.space.xs,
     paddingVertical: theme.space.sm,
   },
 }));

@@ -51,7 +51,7 @@ export function ResultCard({
       <Card>
         <Touchable onPress={() => navigation.navigate('Drink', { drinkId, recommendationId })}>
           <Column>
-            <Row wraps>
+            <Row justify="center" wraps>
               <DrinkArt art={drink.art} size={isTop ? 112 : 60} />
               <Fill minWidth={isTop ? 150 : 110}>
                 <Column gap="xs">

@@ -49,7 +49,7 @@ export function DrinkPicker({ onSelect, onEnterCustom }: DrinkPickerProps): Reac
     <>
       <TextField
         label="Search"
-        placeholder="Latte, green tea, cola…"
+        placeholder="Latte, tea, cola…"
         autoCorrect={false}
         value={query}
         onChangeText={setQuery}
