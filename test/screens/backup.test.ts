@@ -13,6 +13,9 @@ import {
 } from '../support/launch-app';
 import { buildBrewSession, buildIntake } from '../support/stored-records';
 
+// Settings imports the date picker, whose Android module requires native code on import.
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+
 type App = Awaited<ReturnType<typeof launchApp>>;
 
 const LOG_FILE = loadFixture('imports/date-and-time-columns.csv');
