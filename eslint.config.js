@@ -48,7 +48,7 @@ const DIRECT_TIME_ACCESS = [
 ].map((selector) => ({ selector, message: 'Use the Clock service.' }));
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'build', '.expo', 'android', 'ios', 'test-results'] },
+  { ignores: ['**/dist', 'build', '.expo', 'android', 'ios', 'test-results'] },
   expoConfig,
   {
     rules: {
