@@ -6,7 +6,7 @@ import {
 
 import { COLLECTION_DEFINITIONS } from './collections';
 import type { Store } from './store';
-import { buildTimeQuery, type TimeQuery } from './time-index';
+import { buildTimeQuery, omitStorageFields, type TimeQuery } from './time-index';
 import type { BackupRecord, CollectionName, RecordTypes } from '../domain/backup/backup-format';
 import { isNewer } from '../domain/backup/merge';
 import type { ProgressReporter } from '../domain/backup/progress';
@@ -19,9 +19,7 @@ const PAGE_SIZE = 2000;
 async function queryRecords<T>(collection: RxCollection, query: TimeQuery): Promise<T[]> {
   const preparedQuery = collection.find(buildTimeQuery(query)).getPreparedQuery();
   const { documents } = await collection.storageInstance.query(preparedQuery);
-  return documents.map(
-    ({ _attachments, _deleted, _meta, _rev, reversedTime, ...record }) => record as T,
-  );
+  return documents.map(omitStorageFields<T>);
 }
 
 /** Reads a whole collection in pages, newest first. */

@@ -34,6 +34,7 @@ async function deleteInBatches(collection: RxCollection): Promise<void> {
 
 /** Erases every collection, settings included. The store stays open. It can be retried. */
 export async function eraseUserData(store: Store): Promise<void> {
+  store.eraseCount++;
   const clearCollection = store.backend.clearCollection ?? deleteInBatches;
   for (const collection of Object.values<RxCollection>(store.database.collections)) {
     await clearCollection(collection);

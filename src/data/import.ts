@@ -1,5 +1,5 @@
-import { chunk } from 'es-toolkit/array';
-import { omit } from 'es-toolkit/object';
+import { chunk } from 'es-toolkit/array/chunk';
+import { omit } from 'es-toolkit/object/omit';
 import { firstValueFrom } from 'rxjs';
 
 import { mergeBatch, readCollection } from './backup-records';
@@ -102,12 +102,15 @@ export async function applyImport(
   reportProgress: ProgressReporter,
 ): Promise<void> {
   const totalCount = countRecords(plan.records);
+  const { eraseCount } = store;
   let writtenCount = 0;
   for (const name of COLLECTION_NAMES) {
     for (const batch of chunk<BackupRecord>(plan.records[name] ?? [], BATCH_SIZE)) {
       await mergeBatch(store, name, batch);
       writtenCount += batch.length;
       await reportProgress(writtenCount / totalCount);
+      if (store.eraseCount !== eraseCount)
+        throw new Error('The store was erased during the import');
     }
   }
   if (plan.settings && (await shouldReplaceSettings(store, plan.settings))) {

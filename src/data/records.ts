@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import type { RxCollection, RxDocument } from 'rxdb/plugins/core';
 import { combineLatest, map, type Observable } from 'rxjs';
 
@@ -18,7 +18,7 @@ const recordsByDocument = new WeakMap<object, unknown>();
 
 export function toRecord<T>(document: RxDocument<T>): T {
   if (!recordsByDocument.has(document)) {
-    recordsByDocument.set(document, omitStorageFields(document));
+    recordsByDocument.set(document, omitStorageFields(document.toJSON(true) as object));
   }
   return recordsByDocument.get(document) as T;
 }

@@ -10,6 +10,8 @@ import type { StorageBackend } from '../domain/storage';
 export interface Store extends Pick<Services, 'clock' | 'createId'> {
   database: RxDatabase<Collections>;
   backend: StorageBackend;
+  /** How many times `eraseUserData` has started. A long write stops when this changes. */
+  eraseCount: number;
 }
 
 /**
@@ -35,7 +37,7 @@ export async function openStore(
       addTimeHooks(collection, definitions[name as keyof Collections].timeField);
     }
     await migrateCollections(database);
-    return { database, backend, clock, createId };
+    return { database, backend, clock, createId, eraseCount: 0 };
   } catch (error) {
     // A failure to close must not replace the error that caused it.
     await database?.close().catch(() => {});

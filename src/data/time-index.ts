@@ -2,7 +2,7 @@
 // collection. So every document stores `reversedTime`, whose ascending order is newest first.
 // No other module refers to that field.
 
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import type {
   MangoQuery,
   MigrationStrategies,
@@ -68,10 +68,9 @@ export function wrapMigrationStrategies(
   return wrappedStrategies;
 }
 
-/** Copies a document without RxDB's metadata and `reversedTime`. `toJSON()` would copy it twice. */
-export function omitStorageFields<T>(document: RxDocument<T>): T {
-  const data = document.toJSON(true) as DocumentData;
-  const { _attachments, _deleted, _meta, _rev, reversedTime, ...record } = data;
+/** Copies stored `data` without RxDB's metadata and `reversedTime`. */
+export function omitStorageFields<T>(data: object): T {
+  const { _attachments, _deleted, _meta, _rev, reversedTime, ...record } = data as DocumentData;
   return record as T;
 }
 

@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
-import { round } from 'es-toolkit/math';
+import { round } from 'es-toolkit/math/round';
 
 import type { Settings } from './settings/schema';
 import type { Instant } from './time';
@@ -20,6 +20,8 @@ const RELATIVE_DAY_NAMES: Partial<Record<number, string>> = {
 export interface Formatters {
   uses24HourClock: boolean;
   formatTime(instant: Instant): string;
+  /** "Yesterday, 21:10" */
+  formatDayAndTime(instant: Instant, now: Instant): string;
   /** `null` means room temperature. */
   formatTemperature(tempC: number | null): string;
   formatVolume(volumeMl: number): string;
@@ -30,9 +32,12 @@ interface FormatOptions extends Pick<Settings, 'tempUnit' | 'volumeUnit'> {
 }
 
 export function createFormatters(options: FormatOptions): Formatters {
+  const formatTime = (instant: Instant): string =>
+    formatClockTime(instant, options.uses24HourClock);
   return {
     uses24HourClock: options.uses24HourClock,
-    formatTime: (instant) => formatClockTime(instant, options.uses24HourClock),
+    formatTime,
+    formatDayAndTime: (instant, now) => `${formatDay(instant, now)}, ${formatTime(instant)}`,
     formatTemperature: (tempC) => {
       if (tempC === null) return 'room temp';
       return options.tempUnit === 'F' ? `${toFahrenheit(tempC)} °F` : `${round(tempC, 1)} °C`;

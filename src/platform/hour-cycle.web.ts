@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit/function';
+import { once } from 'es-toolkit/function/once';
 
 /** A browser exposes no clock setting, only its locale's convention. */
 export const uses24HourClock: () => boolean = once(

@@ -1,6 +1,5 @@
 import { randomUUID } from 'expo-crypto';
 
-import { openStorage } from './open-storage';
 import type { Services } from '../domain/services';
 import { playChime } from '../platform/chime';
 import { clock, waitUntilIdle } from '../platform/clock';
@@ -15,7 +14,7 @@ export const deviceServices: Services = {
   createId: randomUUID,
   files,
   haptics,
-  openStorage,
+  openStorage: async () => (await import('./open-storage')).openStorage(),
   playChime,
   uses24HourClock,
   waitUntilIdle,

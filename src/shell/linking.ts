@@ -1,5 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { mapValues } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { Linking } from 'react-native';
 
 import { PUSH_SCREENS, TABS } from './screens';

@@ -1,47 +1,43 @@
 import { createBottomTabNavigator, type BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import {
-  DefaultTheme,
-  NavigationContainer,
-  useIsFocused,
-  useNavigation,
-  useRoute,
-} from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { use, type ComponentType, type ReactNode } from 'react';
+import { use, useEffect, type ComponentType, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useUnistyles } from 'react-native-unistyles';
 
 import { LINKING } from './linking';
-import { RecoveryBoundary } from './recovery-screen';
+import { ScreenFrame } from './screen-frame';
 import { PUSH_SCREENS, TABS, type PushScreenName } from './screens';
 import { TabBar } from './tab-bar';
 import type { ScreenParams, TabName, TabParams } from '../routes';
-import { useServices } from '../state/contexts';
+import { StoreContext, useServices } from '../state/contexts';
 import { runPreloadQueue } from '../ui/lazy-component';
-import { ToastContext } from '../ui/toast';
 
 // Off by default on web, where hidden tabs would then stay reachable by keyboard.
 if (Platform.OS === 'web') enableScreens();
+
+/** The first screen's own reads come first. */
+const PRELOAD_DELAY_MS = 300;
 
 const Tab = createBottomTabNavigator<TabParams>();
 const Stack = createNativeStackNavigator<ScreenParams>();
 
 export function Navigator(): ReactNode {
-  const { waitUntilIdle } = useServices();
+  const { clock, waitUntilIdle } = useServices();
+  const isStoreOpen = use(StoreContext) !== null;
   const { colors, isDark } = useUnistyles().theme;
 
-  function handleReady(): void {
-    hideSplashScreen();
-    void runPreloadQueue(waitUntilIdle);
-  }
+  useEffect(() => {
+    if (!isStoreOpen) return;
+    const timerId = clock.setTimeout(() => runPreloadQueue(waitUntilIdle), PRELOAD_DELAY_MS);
+    return () => clock.clearTimeout(timerId);
+  }, [clock, isStoreOpen, waitUntilIdle]);
 
   return (
     <NavigationContainer
       documentTitle={{ enabled: false }}
       linking={LINKING}
-      onReady={handleReady}
       theme={{ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, ...colors } }}
     >
       <Tab.Navigator
@@ -60,7 +56,7 @@ export function Navigator(): ReactNode {
 function TabStack({ route: tab }: BottomTabScreenProps<TabParams>): ReactNode {
   return (
     <Stack.Navigator
-      screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
+      screenLayout={({ children }) => <ScreenFrame tabName={tab.name}>{children}</ScreenFrame>}
       screenOptions={{ headerShown: false }}
     >
       <Stack.Screen name="Home" component={TABS[tab.name].component} />
@@ -72,20 +68,5 @@ function TabStack({ route: tab }: BottomTabScreenProps<TabParams>): ReactNode {
         />
       ))}
     </Stack.Navigator>
-  );
-}
-
-/** Contains a screen's errors, and gives the toast only to the screen in view. */
-function ScreenFrame({ children }: { children: ReactNode }): ReactNode {
-  const navigation = useNavigation();
-  const isFirstScreen = useRoute().name === 'Home';
-  const isFocused = useIsFocused();
-  const toast = use(ToastContext);
-  return (
-    <ToastContext value={isFocused ? toast : null}>
-      <RecoveryBoundary onBack={isFirstScreen ? undefined : navigation.goBack}>
-        {children}
-      </RecoveryBoundary>
-    </ToastContext>
   );
 }

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { findFocusedRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { TABS } from './screens';
@@ -15,7 +15,7 @@ import { Touchable } from '../ui/touchable';
 const BrewBar = createLazyComponent(() => import('../features/brew/guide/brew-bar'), 'BrewBar');
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
-  const activeBrews = useActiveBrews();
+  const startedBrews = useActiveBrews()?.filter(({ timer }) => timer.status !== 'idle');
   const focusedParams: { brewId?: string } | undefined = findFocusedRoute(state)?.params;
 
   function openGuide(brewId: string): void {
@@ -28,6 +28,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   }
 
   function selectTab({ key, name }: (typeof state.routes)[number]): void {
+    // This also blurs the focused field, which is what saves a setting.
+    Keyboard.dismiss();
     // The tab's stack listens for this event, and pops to its first screen if already selected.
     navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
     if (key !== state.routes[state.index]?.key) navigation.navigate(name);
@@ -35,7 +37,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 
   return (
     <View role="navigation">
-      {activeBrews?.map((brew) => (
+      {startedBrews?.map((brew) => (
         <BrewBar
           key={brew.id}
           brew={brew}

@@ -8,17 +8,17 @@ import type { TimerState } from '../domain/brew/timer-state';
 import { SECOND_MS, type Instant } from '../domain/time';
 
 /**
- * `brew`'s timer as of the current second. It is derived from the stored one and the clock, so
+ * `brew`'s timer as of the latest tick. It is derived from the stored one and the clock, so
  * stages keep advancing even if storing a transition fails.
  */
 export function useLiveTimer(
   brew: ActiveBrew,
-  isTicking: boolean,
+  { intervalMs = SECOND_MS, isEnabled = true }: { intervalMs?: number; isEnabled?: boolean },
 ): { timer: TimerState; now: Instant } {
   const now = useTick({
-    intervalMs: SECOND_MS,
+    intervalMs,
     origin: brew.timer.stageStartedAt,
-    isEnabled: isTicking && brew.timer.status === 'running',
+    isEnabled: isEnabled && brew.timer.status === 'running',
   });
   return { timer: applyTimerEvent(brew.recipe.steps, brew.timer, { type: 'tick', now }), now };
 }

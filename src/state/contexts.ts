@@ -5,6 +5,7 @@ import type { Services } from '../domain/services';
 import type { Settings } from '../domain/settings/schema';
 
 export const ServicesContext = createContext<Services | null>(null);
+/** `null` until the database is open. */
 export const StoreContext = createContext<Store | null>(null);
 export const SettingsContext = createContext<Settings | null>(null);
 

@@ -1,7 +1,7 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { use, useEffect, useEffectEvent, useState } from 'react';
 import type { Observable } from 'rxjs';
 
-import { useStore } from './contexts';
+import { StoreContext } from './contexts';
 import type { Store } from '../data/store';
 
 /**
@@ -12,13 +12,14 @@ export function useLiveQuery<T, Args extends unknown[]>(
   observe: (store: Store, ...args: Args) => Observable<T>,
   ...args: Args
 ): T | undefined {
-  const store = useStore();
+  const store = use(StoreContext);
   const [result, setResult] = useState<{ value?: T; error?: unknown }>({});
-  const createObservable = useEffectEvent(() => observe(store, ...args));
+  const createObservable = useEffectEvent((openStore: Store) => observe(openStore, ...args));
   const serializedArgs = JSON.stringify(args);
 
   useEffect(() => {
-    const subscription = createObservable().subscribe({
+    if (!store) return;
+    const subscription = createObservable(store).subscribe({
       next: (value) => setResult({ value }),
       error: (error: unknown) => setResult({ error }),
     });

@@ -1,6 +1,6 @@
-import { useRef } from 'react';
+import { use, useRef } from 'react';
 
-import { useServices, useStore } from './contexts';
+import { StoreContext, useServices } from './contexts';
 import { useFeedback } from './feedback';
 import type { Store } from '../data/store';
 import { DOUBLE_TAP_WINDOW_MS } from '../domain/double-tap';
@@ -18,12 +18,13 @@ type RunWrite = <T>(
 
 /** Every write goes through this: a failure shows the toast and never rejects. */
 export function useWrite(): RunWrite {
-  const store = useStore();
+  const store = use(StoreContext);
   const { showToast } = useFeedback();
 
   async function attemptWrite<T>(
     write: (store: Store) => Promise<T>,
   ): Promise<{ result: T } | null> {
+    if (!store) throw new Error('A write was attempted before the store opened');
     try {
       return { result: await write(store) };
     } catch (error) {
@@ -40,7 +41,7 @@ export function useWrite(): RunWrite {
   return async (write, undoOffer) => {
     const outcome = await attemptWrite(write);
     if (outcome && undoOffer)
-      offerUndo(undoOffer.message, () => undoOffer.undo(store, outcome.result));
+      offerUndo(undoOffer.message, (openStore) => undoOffer.undo(openStore, outcome.result));
     return outcome;
   };
 }

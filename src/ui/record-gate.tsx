@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Fragment, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
 import { NotFoundScreen } from './not-found-screen';
@@ -18,11 +19,13 @@ export function RecordGate<T extends { id: string }>({
   const [hasLoaded, setHasLoaded] = useState(false);
   if (record && !hasLoaded) setHasLoaded(true);
 
-  const wasDeleted = hasLoaded && record === null;
+  // Going back closes the top screen, so a covered screen waits until it is on top.
+  const isFocused = useIsFocused();
+  const shouldClose = isFocused && hasLoaded && record === null;
   const closeScreen = useEffectEvent(onBack);
   useEffect(() => {
-    if (wasDeleted) closeScreen();
-  }, [wasDeleted]);
+    if (shouldClose) closeScreen();
+  }, [shouldClose]);
 
   if (record) return <Fragment key={record.id}>{children(record)}</Fragment>;
   return record === null && !hasLoaded ? <NotFoundScreen onBack={onBack} /> : null;

@@ -1,5 +1,6 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 interface RecordListProps<T> {
   /** `undefined` while loading. */
@@ -16,6 +17,10 @@ interface RecordListProps<T> {
 }
 
 const ESTIMATED_ROW_HEIGHT = 64;
+const KEYBOARD_PROPS = {
+  keyboardDismissMode: 'on-drag',
+  keyboardShouldPersistTaps: 'handled',
+} as const;
 const LIST_STYLE = { flex: 1 };
 const CONTENT_STYLE = { paddingBottom: 16 };
 const HEADER_STYLE = { paddingBottom: 12 };
@@ -46,7 +51,6 @@ export function RecordList<T>({
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
       extraData={renderRow}
       getItemType={getRowType}
-      keyboardShouldPersistTaps="handled"
       keyExtractor={getKey}
       ListEmptyComponent={empty}
       ListHeaderComponent={header}
@@ -58,6 +62,7 @@ export function RecordList<T>({
       showImmediately
       showsVerticalScrollIndicator={false}
       style={LIST_STYLE}
+      {...(Platform.OS !== 'web' && KEYBOARD_PROPS)}
     />
   );
 }

@@ -33,7 +33,7 @@ const PRESETS = {
   small: { size: 12, lineHeightRatio: 1.3, maxScale: 1.1, font: SEMIBOLD },
 } satisfies Record<string, Preset>;
 
-export interface TextProps extends Omit<NativeTextProps, 'style'> {
+interface TextProps extends Omit<NativeTextProps, 'style'> {
   preset?: keyof typeof PRESETS;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';

@@ -6,6 +6,7 @@ import {
   type PressableProps,
   type ViewProps,
 } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { isDoubleTap, type Tap } from '../domain/double-tap';
 
@@ -17,8 +18,16 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   ignoresDoubleTap?: boolean;
 }
 
-const PRESSED_STYLE = { opacity: 0.7, transform: [{ scale: 0.97 }] };
+const PRESSED_OPACITY = 0.7;
+const PRESSED_SCALE = 0.97;
+const PRESSED_STYLE = { opacity: PRESSED_OPACITY, transform: [{ scale: PRESSED_SCALE }] };
 const DISABLED_STYLE = { opacity: 0.4 };
+
+function getPressStyle(isPressed: boolean): ViewProps['style'] {
+  // On web, a style that changes makes Unistyles rewrite its whole style sheet; `:active` does not.
+  if (Platform.OS === 'web') return styles.webPress;
+  return isPressed && PRESSED_STYLE;
+}
 
 let latestTap: Tap | undefined;
 
@@ -54,9 +63,18 @@ export function Touchable({
       // iOS has no trait for a tab, so VoiceOver would not present one as a control.
       role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       onPress={handlePress}
-      style={({ pressed }) => [style, pressed && PRESSED_STYLE, props.disabled && DISABLED_STYLE]}
+      style={({ pressed }) => [style, props.disabled ? DISABLED_STYLE : getPressStyle(pressed)]}
       {...(Platform.OS === 'web' && { onKeyDown: handleKeyDown })}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  webPress: {
+    _web: {
+      transition: 'transform 90ms',
+      _active: { opacity: PRESSED_OPACITY, transform: `scale(${PRESSED_SCALE})` },
+    },
+  },
+});

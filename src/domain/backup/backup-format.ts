@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { scaleProgress, type ProgressReporter } from './progress';
 import type { UserRecipe } from '../brew/recipe-schema';

@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { formatISO9075 } from 'date-fns/formatISO9075';
-import { round } from 'es-toolkit/math';
+import { round } from 'es-toolkit/math/round';
 
 import type { CsvColumns } from './serialize-csv';
 import type { BrewSession } from '../brew/session-schema';

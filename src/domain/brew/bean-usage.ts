@@ -1,12 +1,12 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
-import { maxBy } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { Bean, BrewSession } from './session-schema';
 import type { Instant } from '../time';
 
-export interface BeanUsage {
+interface BeanUsage {
   daysSinceRoast: number | null;
   remainingG: number | null;
   bestSession: BrewSession | undefined;

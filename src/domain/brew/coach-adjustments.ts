@@ -1,5 +1,6 @@
-import { takeWhile } from 'es-toolkit/array';
-import { clamp, round } from 'es-toolkit/math';
+import { takeWhile } from 'es-toolkit/array/takeWhile';
+import { clamp } from 'es-toolkit/math/clamp';
+import { round } from 'es-toolkit/math/round';
 
 import {
   type Direction,

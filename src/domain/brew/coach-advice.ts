@@ -1,5 +1,5 @@
-import { round } from 'es-toolkit/math';
-import { capitalize } from 'es-toolkit/string';
+import { round } from 'es-toolkit/math/round';
+import { capitalize } from 'es-toolkit/string/capitalize';
 
 import { formatCount } from '../formatters';
 import { isYieldBased } from './amounts';

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { isYieldBased } from './amounts';
 import type { Recipe } from './recipe-schema';

@@ -11,5 +11,4 @@ export const MAX_NOTE_LENGTH = 500;
 export const NO_BEAN_ID = '';
 
 export type MethodId = (typeof METHOD_IDS)[number];
-export type Grind = (typeof GRINDS)[number];
 export type BeanKind = (typeof BEAN_KINDS)[number];

@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit/math';
+import { round } from 'es-toolkit/math/round';
 import { z } from 'zod';
 
 import {
@@ -64,7 +64,7 @@ const commonFieldsSchema = z.object({
   steps: stepsFieldSchema,
 });
 
-export type StepFields = z.input<typeof stepFieldsSchema>;
+type StepFields = z.input<typeof stepFieldsSchema>;
 export type RecipeFields = z.input<typeof commonFieldsSchema> & { temperature: string };
 type ParsedRecipeFields = z.output<typeof commonFieldsSchema> & { temperature: number | null };
 

@@ -1,4 +1,4 @@
-import { sum } from 'es-toolkit/math';
+import { sum } from 'es-toolkit/math/sum';
 
 import type { ActiveBrew } from './active-brew';
 import { computeWaterG, isYieldBased } from './amounts';

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import type { BrewStep } from './recipe-schema';
 import { MINUTE_MS, SECOND_MS, type Instant } from '../time';
@@ -36,9 +36,14 @@ export function getStageIndex(timer: TimerPosition): number {
   return timer.completedStagesMs.length;
 }
 
-/** A long stage shows its end time and lets the screen sleep. */
+/** A long stage lets the screen sleep. */
 export function isLongStage(stage: Stage): boolean {
   return stage.seconds * SECOND_MS >= LONG_STAGE_MS;
+}
+
+/** A long stage that ends by itself, and so shows its end time. */
+export function isSteep(stage: Stage): boolean {
+  return isLongStage(stage) && !stage.waitsForTap;
 }
 
 /** `Infinity` for a stage that waits for a tap. */

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { computeWhatIf, createInstantDose, type Forecast } from './forecast';
 import { MAX_DOSE_MG } from './limits';

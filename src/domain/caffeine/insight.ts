@@ -1,5 +1,6 @@
-import { maxBy, orderBy } from 'es-toolkit/array';
-import { medianBy } from 'es-toolkit/math';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { medianBy } from 'es-toolkit/math/medianBy';
 
 import type { CaffeineSettings } from './forecast';
 import { computeNightLevel, NIGHT_DURATION_MS } from './night';

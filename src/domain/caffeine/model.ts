@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { Intake } from './schema';
 import { HOUR_MS, MINUTE_MS, type Instant } from '../time';
@@ -10,7 +10,7 @@ export interface Sample {
   levelMg: number;
 }
 
-export const SAMPLE_INTERVAL_MS = 10 * MINUTE_MS;
+const SAMPLE_INTERVAL_MS = 10 * MINUTE_MS;
 
 const ABSORPTION_RATE_PER_MS = 4 / HOUR_MS;
 

@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit/math';
+import { round } from 'es-toolkit/math/round';
 import { z } from 'zod';
 
 import { MAX_DOSE_MG, MAX_VOLUME_ML } from './limits';

@@ -1,5 +1,5 @@
-import { orderBy } from 'es-toolkit/array';
-import { range } from 'es-toolkit/math';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { range } from 'es-toolkit/math/range';
 
 import { sumCaffeine } from './advice';
 import { LOOKBACK_MS, type CaffeineSettings } from './forecast';

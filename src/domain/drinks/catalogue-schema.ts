@@ -39,6 +39,5 @@ export const catalogueItemSchema = z.object({
   servings: z.array(servingSchema).min(1),
 });
 
-export type Category = z.infer<typeof categorySchema>;
 export type Serving = z.infer<typeof servingSchema>;
 export type CatalogueItem = z.infer<typeof catalogueItemSchema>;

@@ -9,7 +9,7 @@ export interface Answers {
   timeOfDay: TimeOfDay;
 }
 
-export interface RankedDrink {
+interface RankedDrink {
   drink: Drink;
   score: number;
 }

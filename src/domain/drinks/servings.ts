@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 
 import type { CatalogueItem } from './catalogue-schema';
 import type { LoggableDrink } from '../caffeine/usual-drinks';

@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit/math';
+import { round } from 'es-toolkit/math/round';
 
 import { ImportError, quoteValue } from './import-error';
 import type { NumberParser } from './number-cell';

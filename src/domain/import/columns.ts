@@ -1,4 +1,5 @@
-import { deburr, words } from 'es-toolkit/string';
+import { deburr } from 'es-toolkit/string/deburr';
+import { words } from 'es-toolkit/string/words';
 
 const CAFFEINE = '(caffeine|caffein|caffiene|cafeine|cafeina|caffeina|koffein|coffein)';
 const MG = '(mgs?|milligrams?)';

@@ -1,5 +1,5 @@
 import { parseISO } from 'date-fns/parseISO';
-import { mapValues } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
 
 import { getTextCell, type CsvRow, type CsvTable } from './csv-table';
 import { METADATA_HEADERS } from '../backup/csv-columns';

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { getValueCell, type CsvRow } from './csv-table';
 import { DATE_ORDERS, parseDate, type DateOrder } from './date-text';

@@ -1,5 +1,6 @@
-import { maxBy, minBy } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { minBy } from 'es-toolkit/array/minBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { DateSample } from './date-order';
 import type { IntakeLog } from './intake-log';

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 
 import { DEFAULT_SETTINGS } from './defaults';
 import type { Settings } from './schema';

@@ -6,7 +6,6 @@ import { useState, type ReactNode } from 'react';
 
 import { ProgressBar } from './progress-bar';
 import type { CsvKind } from '../../domain/backup/csv-columns';
-import { formatDay } from '../../domain/formatters';
 import type { Navigation } from '../../routes';
 import { useSettings } from '../../state/contexts';
 import { setPendingFile, useFilePicker } from '../../state/picked-file';
@@ -86,14 +85,14 @@ export function BackupSection(): ReactNode {
 
 function LastBackup(): ReactNode {
   const { lastBackupAt } = useSettings();
-  const { formatTime } = useFormatters();
+  const { formatDayAndTime } = useFormatters();
   const now = useNow();
   return (
     <Column gap="none">
       <Text preset="label">
         {lastBackupAt === null
           ? 'No backup yet'
-          : `Last backup: ${formatDay(lastBackupAt, now)}, ${formatTime(lastBackupAt)}`}
+          : `Last backup: ${formatDayAndTime(lastBackupAt, now)}`}
       </Text>
       <Caption>Your data is only on this device. Keep a backup somewhere else.</Caption>
     </Column>

@@ -1,6 +1,6 @@
 import { set } from 'date-fns/set';
-import { uniq } from 'es-toolkit/array';
-import { upperFirst } from 'es-toolkit/string';
+import { uniq } from 'es-toolkit/array/uniq';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 import type { ReactNode } from 'react';
 
 import { formatExactMg, formatFullDate } from './import-text';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import Compass from 'lucide-react-native/icons/compass';
 import type { ReactNode } from 'react';
 

@@ -1,5 +1,5 @@
-import { chunk } from 'es-toolkit/array';
-import { upperFirst } from 'es-toolkit/string';
+import { chunk } from 'es-toolkit/array/chunk';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';

@@ -1,76 +1,58 @@
 import { useNavigation } from '@react-navigation/native';
 import Star from 'lucide-react-native/icons/star';
 import Timer from 'lucide-react-native/icons/timer';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
+import { SavedList } from './saved-list';
 import { getMethod } from '../../content/methods';
-import { formatGrams, formatRatio } from '../../domain/brew/format';
+import { describeSession } from '../../domain/brew/session';
 import type { BrewSession } from '../../domain/brew/session-schema';
-import { formatDay, joinDetails } from '../../domain/formatters';
+import { joinDetails } from '../../domain/formatters';
 import type { Navigation } from '../../routes';
 import { useBrewSessionPages } from '../../state/brew-sessions';
 import { useDeleteRecord } from '../../state/use-delete-record';
 import { useFormatters } from '../../state/use-formatters';
 import { useToday } from '../../state/use-now';
 import { BrewerArt } from '../../ui/brewer-art';
-import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
-import { RecordList } from '../../ui/record-list';
-import { SwipeRow } from '../../ui/swipe-row';
+import type { ListRowProps } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 
 export function BrewList(): ReactNode {
   const navigation = useNavigation<Navigation>();
   const pages = useBrewSessionPages();
   const deleteSession = useDeleteRecord('brewSessions', 'Brew deleted');
-  const { formatTime } = useFormatters();
+  const { formatDayAndTime } = useFormatters();
   const today = useToday();
 
-  function renderRow({
-    id,
-    method,
-    recipe,
-    doseG,
-    ratio,
-    finishedAt,
-    rating,
-  }: BrewSession): ReactElement {
+  function describeRow(session: BrewSession): ListRowProps {
+    const { id, method, recipe, finishedAt, rating } = session;
     const methodName = method === 'other' ? recipe.brewer : getMethod(method).name;
     const isHouseRecipe = recipe.id === method;
-    const summary = joinDetails(
-      !isHouseRecipe && methodName,
-      formatGrams(doseG),
-      formatRatio(ratio),
-    );
-    return (
-      <SwipeRow
-        recordId={id}
-        title={isHouseRecipe ? methodName : recipe.name}
-        detail={`${summary}\n${formatDay(finishedAt, today)}, ${formatTime(finishedAt)}`}
-        leading={<BrewerArt method={method} size={44} />}
-        trailing={rating !== null && <RatingBadge rating={rating} />}
-        onPress={() => navigation.navigate('BrewSession', { sessionId: id })}
-        onDelete={deleteSession}
-      />
-    );
+    const summary = joinDetails(!isHouseRecipe && methodName, describeSession(session));
+    return {
+      title: isHouseRecipe ? methodName : recipe.name,
+      detail: `${summary}\n${formatDayAndTime(finishedAt, today)}`,
+      leading: <BrewerArt method={method} size={44} />,
+      trailing: rating !== null && <RatingBadge rating={rating} />,
+      onPress: () => navigation.navigate('BrewSession', { sessionId: id }),
+    };
   }
 
   return (
-    <RecordList
-      {...pages}
+    <SavedList
+      pages={pages}
       getKey={({ id }) => id}
-      renderRow={renderRow}
-      empty={
-        <EmptyState
-          icon={Timer}
-          title="No brews yet"
-          prompt="Finish a guide, and the cup is kept here with your notes."
-        >
-          <Button label="Brew a cup" onPress={() => navigation.navigate('Brew')} />
-        </EmptyState>
-      }
+      describeRow={describeRow}
+      onDelete={deleteSession}
+      empty={{
+        icon: Timer,
+        title: 'No brews yet',
+        prompt: 'Finish a guide, and the cup is kept here with your notes.',
+        buttonLabel: 'Brew a cup',
+        tabName: 'Brew',
+      }}
     />
   );
 }

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Heart from 'lucide-react-native/icons/heart';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
+import { SavedList } from './saved-list';
 import { getCatalogueArt } from '../../content/catalogue';
 import { findDrink } from '../../content/drinks';
 import type { Favourite } from '../../domain/drinks/schema';
@@ -10,11 +11,8 @@ import type { Navigation } from '../../routes';
 import { useFavouritePages } from '../../state/favourites';
 import { useDeleteRecord } from '../../state/use-delete-record';
 import { useFormatters } from '../../state/use-formatters';
-import { Button } from '../../ui/button';
 import { DrinkArt } from '../../ui/drink-art/drink-art';
-import { EmptyState } from '../../ui/empty-state';
-import { RecordList } from '../../ui/record-list';
-import { SwipeRow } from '../../ui/swipe-row';
+import type { ListRowProps } from '../../ui/list-row';
 
 export function FavouriteList(): ReactNode {
   const navigation = useNavigation<Navigation>();
@@ -22,34 +20,29 @@ export function FavouriteList(): ReactNode {
   const deleteFavourite = useDeleteRecord('favourites', 'Favourite removed');
   const { formatVolume } = useFormatters();
 
-  function renderRow({ drinkId }: Favourite): ReactElement {
+  function describeRow({ drinkId }: Favourite): ListRowProps {
     const drink = findDrink(drinkId);
-    return (
-      <SwipeRow
-        recordId={drinkId}
-        title={drink?.name ?? UNLISTED_DRINK_LABEL}
-        detail={drink && joinDetails(formatMg(drink.caffeineMg), formatVolume(drink.volumeMl))}
-        leading={<DrinkArt art={getCatalogueArt(drinkId)} size={52} />}
-        onPress={() => navigation.navigate('Drink', { drinkId })}
-        onDelete={deleteFavourite}
-      />
-    );
+    return {
+      title: drink?.name ?? UNLISTED_DRINK_LABEL,
+      detail: drink && joinDetails(formatMg(drink.caffeineMg), formatVolume(drink.volumeMl)),
+      leading: <DrinkArt art={getCatalogueArt(drinkId)} size={52} />,
+      onPress: () => navigation.navigate('Drink', { drinkId }),
+    };
   }
 
   return (
-    <RecordList
-      {...pages}
-      getKey={(favourite) => favourite.drinkId}
-      renderRow={renderRow}
-      empty={
-        <EmptyState
-          icon={Heart}
-          title="No favourites yet"
-          prompt="Tap the heart on a drink to keep it here."
-        >
-          <Button label="Find a drink" onPress={() => navigation.navigate('Discover')} />
-        </EmptyState>
-      }
+    <SavedList
+      pages={pages}
+      getKey={({ drinkId }) => drinkId}
+      describeRow={describeRow}
+      onDelete={deleteFavourite}
+      empty={{
+        icon: Heart,
+        title: 'No favourites yet',
+        prompt: 'Tap the heart on a drink to keep it here.',
+        buttonLabel: 'Find a drink',
+        tabName: 'Discover',
+      }}
     />
   );
 }

@@ -1,58 +1,51 @@
 import { useNavigation } from '@react-navigation/native';
-import { upperFirst } from 'es-toolkit/string';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 import Coffee from 'lucide-react-native/icons/coffee';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
+import { SavedList } from './saved-list';
 import { getCatalogueArt } from '../../content/catalogue';
 import { findDrink } from '../../content/drinks';
 import type { Recommendation } from '../../domain/drinks/schema';
-import { formatDay, joinDetails, UNLISTED_DRINK_LABEL } from '../../domain/formatters';
+import { joinDetails, UNLISTED_DRINK_LABEL } from '../../domain/formatters';
 import type { Navigation } from '../../routes';
 import { useRecommendationPages } from '../../state/recommendations';
 import { useDeleteRecord } from '../../state/use-delete-record';
 import { useFormatters } from '../../state/use-formatters';
 import { useToday } from '../../state/use-now';
-import { Button } from '../../ui/button';
 import { DrinkArt } from '../../ui/drink-art/drink-art';
-import { EmptyState } from '../../ui/empty-state';
-import { RecordList } from '../../ui/record-list';
-import { SwipeRow } from '../../ui/swipe-row';
+import type { ListRowProps } from '../../ui/list-row';
 
 export function RecommendationList(): ReactNode {
   const navigation = useNavigation<Navigation>();
   const pages = useRecommendationPages();
   const deleteRecommendation = useDeleteRecord('recommendations', 'Recommendation deleted');
-  const { formatTime } = useFormatters();
+  const { formatDayAndTime } = useFormatters();
   const today = useToday();
 
-  function renderRow({ id, mood, goal, createdAt, results }: Recommendation): ReactElement {
+  function describeRow({ id, mood, goal, createdAt, results }: Recommendation): ListRowProps {
     const drinkId = results[0]?.drinkId ?? '';
-    return (
-      <SwipeRow
-        recordId={id}
-        title={findDrink(drinkId)?.name ?? UNLISTED_DRINK_LABEL}
-        detail={`${joinDetails(upperFirst(mood), goal)}\n${formatDay(createdAt, today)}, ${formatTime(createdAt)}`}
-        leading={<DrinkArt art={getCatalogueArt(drinkId)} size={52} />}
-        onPress={() => navigation.navigate('Results', { recommendationId: id })}
-        onDelete={deleteRecommendation}
-      />
-    );
+    return {
+      title: findDrink(drinkId)?.name ?? UNLISTED_DRINK_LABEL,
+      detail: `${joinDetails(upperFirst(mood), goal)}\n${formatDayAndTime(createdAt, today)}`,
+      leading: <DrinkArt art={getCatalogueArt(drinkId)} size={52} />,
+      onPress: () => navigation.navigate('Results', { recommendationId: id }),
+    };
   }
 
   return (
-    <RecordList
-      {...pages}
+    <SavedList
+      pages={pages}
       getKey={({ id }) => id}
-      renderRow={renderRow}
-      empty={
-        <EmptyState
-          icon={Coffee}
-          title="No recommendations yet"
-          prompt="Answer two questions, and the drinks are kept here."
-        >
-          <Button label="Find a drink" onPress={() => navigation.navigate('Discover')} />
-        </EmptyState>
-      }
+      describeRow={describeRow}
+      onDelete={deleteRecommendation}
+      empty={{
+        icon: Coffee,
+        title: 'No recommendations yet',
+        prompt: 'Answer two questions, and the drinks are kept here.',
+        buttonLabel: 'Find a drink',
+        tabName: 'Discover',
+      }}
     />
   );
 }

@@ -1,5 +1,9 @@
-import { LineChart } from 'echarts/charts';
-import { GridSimpleComponent, MarkLineComponent } from 'echarts/components';
+// Each of these registers one part. `echarts/charts` would bundle every chart type.
+import 'echarts/lib/chart/line';
+import 'echarts/lib/component/gridSimple';
+import 'echarts/lib/component/markLine';
+
+import { useIsFocused } from '@react-navigation/native';
 import { init as createChart, use as registerExtensions, type ECharts } from 'echarts/core';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
@@ -8,7 +12,7 @@ import { CHART_HEIGHT } from './geometry';
 import { SkiaChart, SkiaRenderer } from './renderer';
 import { createTimelineOption, type TimelineProps } from './timeline-option';
 
-registerExtensions([SkiaRenderer, LineChart, GridSimpleComponent, MarkLineComponent]);
+registerExtensions(SkiaRenderer);
 
 export function TimelineCanvas({
   width,
@@ -17,6 +21,7 @@ export function TimelineCanvas({
   formatTime,
 }: TimelineProps & { width: number }): ReactNode {
   const { colors } = useUnistyles().theme;
+  const isFocused = useIsFocused();
   const container = useRef<HTMLElement>(null);
   const chart = useRef<ECharts>(null);
 
@@ -32,8 +37,9 @@ export function TimelineCanvas({
   }, [width]);
 
   useEffect(() => {
+    if (!isFocused) return;
     chart.current?.setOption(createTimelineOption({ forecast, whatIf, formatTime }, colors));
-  }, [colors, forecast, formatTime, whatIf, width]);
+  }, [colors, forecast, formatTime, isFocused, whatIf, width]);
 
   return <SkiaChart ref={container} handleGesture={false} />;
 }

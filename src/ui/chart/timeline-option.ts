@@ -133,6 +133,7 @@ export function createTimelineOption(
       axisLabel: {
         ...axisLabel,
         customValues: getAxisTimes(now),
+        hideOverlap: true,
         formatter: (time: number) => formatTime(time),
       },
       axisLine: { lineStyle: { color: colors.divider } },

@@ -3,7 +3,7 @@ import type { Art } from '../../domain/drinks/drink-schema';
 /** The point of a vessel that is the origin of a decoration's coordinates. */
 export type Anchor = 'surface' | 'rim' | 'leftRim' | 'table';
 
-export interface Shape {
+interface Shape {
   path: string;
   fill?: string;
   /** Defaults to the drawing's outline colour. */

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { INGREDIENTS } from './palette';
 import type { Art } from '../../domain/drinks/drink-schema';

@@ -1,5 +1,6 @@
 import { useSelector, type AnyFieldMeta, type StandardSchemaV1Issue } from '@tanstack/react-form';
-import { clamp, round } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
+import { round } from 'es-toolkit/math/round';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';

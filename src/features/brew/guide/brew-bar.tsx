@@ -10,9 +10,10 @@ import {
   getDialSeconds,
   getStageEnd,
   getStageIndex,
-  isLongStage,
+  isSteep,
 } from '../../../domain/brew/timer-state';
 import { joinDetails } from '../../../domain/formatters';
+import { MINUTE_MS, SECOND_MS } from '../../../domain/time';
 import { useLiveTimer } from '../../../state/brew-timer';
 import { useFormatters } from '../../../state/use-formatters';
 import { Icon } from '../../../ui/icon';
@@ -27,22 +28,27 @@ interface BrewBarProps {
   onPress: () => void;
 }
 
+/** A steep of whole minutes shows no seconds and ends on a minute tick, so it needs no others. */
+function getTickIntervalMs({ recipe, timer }: ActiveBrew): number {
+  const step = recipe.steps[getStageIndex(timer)];
+  return step && isSteep(step) && step.seconds % 60 === 0 ? MINUTE_MS : SECOND_MS;
+}
+
 /** Leads back to a brew from any tab. It stays mounted while hidden, because it runs the brew's effects. */
 export function BrewBar({ brew, isHidden, onPress }: BrewBarProps): ReactNode {
   const formatters = useFormatters();
-  const { timer, now } = useLiveTimer(brew, true);
+  const { timer, now } = useLiveTimer(brew, { intervalMs: getTickIntervalMs(brew) });
   useBrewEffects(brew, timer);
   const step = brew.recipe.steps[getStageIndex(timer)];
 
   function describeProgress(): string {
     if (!step) return 'Ready';
     if (timer.status === 'paused') return 'Paused';
-    if (isLongStage(step) && !step.waitsForTap)
-      return describeStageEnd(getStageEnd(timer, step), now, formatters);
+    if (isSteep(step)) return describeStageEnd(getStageEnd(timer, step), now, formatters);
     return formatDuration(getDialSeconds(timer, step, now));
   }
 
-  if (isHidden || timer.status === 'idle') return null;
+  if (isHidden) return null;
   return (
     <Touchable accessibilityHint="Returns to the brew" onPress={onPress} style={styles.bar}>
       <Row gap="sm" wraps>

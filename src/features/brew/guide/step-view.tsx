@@ -13,7 +13,7 @@ import {
   getStageElapsedMs,
   getStageEnd,
   getStageIndex,
-  isLongStage,
+  isSteep,
 } from '../../../domain/brew/timer-state';
 import { useLiveTimer, useSendTimerEvent } from '../../../state/brew-timer';
 import { useFeedback } from '../../../state/feedback';
@@ -41,7 +41,7 @@ export function StepView({ brew }: { brew: ActiveBrew }): ReactNode {
   const formatters = useFormatters();
   const { requestConfirmation } = useFeedback();
   const sendEvent = useSendTimerEvent(brew.id);
-  const { timer, now } = useLiveTimer(brew, useIsFocused());
+  const { timer, now } = useLiveTimer(brew, { isEnabled: useIsFocused() });
   const { name, steps } = brew.recipe;
   const stepIndex = getStageIndex(timer);
   const step = steps[stepIndex];
@@ -66,7 +66,7 @@ export function StepView({ brew }: { brew: ActiveBrew }): ReactNode {
       </Screen>
     );
   }
-  const isSteeping = timer.status === 'running' && isLongStage(step) && !step.waitsForTap;
+  const isSteeping = timer.status === 'running' && isSteep(step);
   return (
     <Screen
       {...header}

@@ -29,8 +29,7 @@ export function useBrewEffects(brew: ActiveBrew, liveTimer: TimerState): void {
     if (isStoredTimerStale) storeTimer();
   }, [isStoredTimerStale, stageIndex]);
 
-  const announcement = step ? `${step.title}. ${step.text}` : `${brew.recipe.name} is ready`;
-  useAnnouncement(liveTimer.status === 'idle' ? undefined : announcement);
+  useAnnouncement(step ? `${step.title}. ${step.text}` : `${brew.recipe.name} is ready`);
 
   const needsScreen = liveTimer.status === 'running' && step !== undefined && !isLongStage(step);
   useEffect(() => (needsScreen ? acquireWakeLock() : undefined), [acquireWakeLock, needsScreen]);

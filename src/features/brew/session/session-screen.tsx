@@ -5,7 +5,6 @@ import { LogCupCard } from './log-cup-card';
 import { ReviewForm } from './review-form';
 import { listSessionChanges } from '../../../domain/brew/session';
 import type { BrewSession } from '../../../domain/brew/session-schema';
-import { formatDay } from '../../../domain/formatters';
 import type { ScreenProps } from '../../../routes';
 import { useBrewSession, useRecipeHistory } from '../../../state/brew-sessions';
 import { useDeleteRecord } from '../../../state/use-delete-record';
@@ -54,9 +53,7 @@ function SessionDetails({ session }: { session: BrewSession }): ReactNode {
     <>
       <Row wraps>
         <Fill minWidth={120}>
-          <Text color="muted">
-            {formatDay(finishedAt, today)}, {formatters.formatTime(finishedAt)}
-          </Text>
+          <Text color="muted">{formatters.formatDayAndTime(finishedAt, today)}</Text>
         </Fill>
         <BrewAgainButton session={session} />
       </Row>

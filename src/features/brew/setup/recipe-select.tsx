@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import type { ReactNode } from 'react';
 
 import { RECIPES } from '../../../content/recipes';

@@ -21,6 +21,7 @@ export function AddIntakeScreen({ navigation, route }: ScreenProps<'AddIntake'>)
   const logDrink = useLogDrink();
   return (
     <IntakeForm
+      key={route.params?.drinkId}
       initialSelection={findSelection(route.params)}
       onSave={logDrink}
       onClosed={() => navigation.navigate('Caffeine', { screen: 'Home', pop: true })}

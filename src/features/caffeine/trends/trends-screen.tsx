@@ -1,4 +1,5 @@
-import { meanBy, sumBy } from 'es-toolkit/math';
+import { meanBy } from 'es-toolkit/math/meanBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useState, type ReactNode } from 'react';

@@ -1,12 +1,12 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Button, IconButton } from './button';
-import { Fill } from './layout';
-import { ListRow, type ListRowProps } from './list-row';
+import { Button, IconButton } from '../../ui/button';
+import { Fill } from '../../ui/layout';
+import { ListRow, type ListRowProps } from '../../ui/list-row';
 
 interface SwipeRowProps extends ListRowProps {
   recordId: string;
@@ -16,21 +16,21 @@ interface SwipeRowProps extends ListRowProps {
 /** A row that a swipe opens to Delete. Its bin button does the same without a gesture. */
 export function SwipeRow({ recordId, onDelete, onPress, ...row }: SwipeRowProps): ReactNode {
   const swipeable = useRef<SwipeableMethods>(null);
-  const [openRecordId, setOpenRecordId] = useState<string | null>(null);
-  const isOpen = openRecordId === recordId;
-  const wasRecycledWhileOpen = openRecordId !== null && !isOpen;
+  const [isOpen, setIsOpen] = useState(false);
 
-  useEffect(() => {
-    if (!wasRecycledWhileOpen) return;
+  // The list recycles this row for another record, which must not inherit an open Delete.
+  const closeRow = useEffectEvent(() => {
+    if (!isOpen) return;
     swipeable.current?.reset();
     swipeable.current?.close();
-  }, [wasRecycledWhileOpen]);
+  });
+  useEffect(() => closeRow(), [recordId]);
 
   return (
     <Swipeable
       ref={swipeable}
-      onSwipeableClose={() => setOpenRecordId(null)}
-      onSwipeableOpenStartDrag={() => setOpenRecordId(recordId)}
+      onSwipeableClose={() => setIsOpen(false)}
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
       overshootRight={false}
       renderRightActions={() => (
         <View style={styles.action}>
