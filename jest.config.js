@@ -2,8 +2,8 @@
 process.env.TZ = 'Europe/London';
 
 const MODULE_PLUGINS = [
-  '@babel/plugin-transform-modules-commonjs',
-  '@babel/plugin-transform-dynamic-import',
+  require.resolve('@babel/plugin-transform-modules-commonjs'),
+  require.resolve('@babel/plugin-transform-dynamic-import'),
 ];
 
 /** Packages that ship untranspiled source or ES modules only. */
@@ -27,7 +27,11 @@ const nodeProject = {
   transform: {
     '\\.tsx?$': [
       'babel-jest',
-      { configFile: false, presets: ['@babel/preset-typescript'], plugins: MODULE_PLUGINS },
+      {
+        configFile: false,
+        presets: [require.resolve('@babel/preset-typescript')],
+        plugins: MODULE_PLUGINS,
+      },
     ],
   },
 };
@@ -55,11 +59,15 @@ function createPhoneProject(platform) {
     testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
     testMatch: ['<rootDir>/test/screens/**/*.test.{ts,tsx}'],
     transform: {
-      '\\.mjs$': ['babel-jest', { configFile: false, plugins: MODULE_PLUGINS }],
+      // Plain ES modules need only their imports rewritten, which is much faster than the preset.
+      '(\\.mjs|node_modules.(echarts|zrender|mingo).*\\.js)$': [
+        'babel-jest',
+        { configFile: false, plugins: MODULE_PLUGINS },
+      ],
       // The app's own source goes through the React Compiler, as it does in a build.
       '^(?!.*node_modules).*\\.tsx?$': [
         'babel-jest',
-        { caller, plugins: ['@babel/plugin-transform-dynamic-import'] },
+        { caller, plugins: [require.resolve('@babel/plugin-transform-dynamic-import')] },
       ],
     },
     transformIgnorePatterns: [

@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 
-import { describe, expect, test } from '@jest/globals';
 import { sumBy } from 'es-toolkit/math';
 import { z } from 'zod';
 

@@ -1,5 +1,3 @@
-import { describe, expect, test } from '@jest/globals';
-
 import artPresets from '../../src/content/art-presets.json';
 import { CATALOGUE, findCatalogueItem, getCatalogueArt } from '../../src/content/catalogue';
 import { DRINKS, findDrink } from '../../src/content/drinks';

@@ -1,5 +1,3 @@
-import { describe, expect, test } from '@jest/globals';
-
 import { getCatalogueArt } from '../../src/content/catalogue';
 import { DRINKS } from '../../src/content/drinks';
 import { describeLayers } from '../../src/ui/drink-art/describe-layers';

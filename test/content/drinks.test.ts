@@ -1,5 +1,3 @@
-import { describe, expect, test } from '@jest/globals';
-
 import { DRINKS, findDrink } from '../../src/content/drinks';
 import { drinkSchema } from '../../src/domain/drinks/drink-schema';
 

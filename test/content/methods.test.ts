@@ -1,5 +1,3 @@
-import { expect, test } from '@jest/globals';
-
 import { getMethod, METHODS } from '../../src/content/methods';
 import { findTopic } from '../../src/content/topics';
 import { METHOD_IDS, type MethodId } from '../../src/domain/brew/constants';

@@ -1,4 +1,3 @@
-import { describe, expect, test } from '@jest/globals';
 import { countBy } from 'es-toolkit/array';
 
 import { DRINKS } from '../../src/content/drinks';

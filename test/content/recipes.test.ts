@@ -1,4 +1,3 @@
-import { describe, expect, test } from '@jest/globals';
 import { sumBy } from 'es-toolkit/math';
 
 import { getMethod } from '../../src/content/methods';

@@ -1,5 +1,3 @@
-import { describe, expect, test } from '@jest/globals';
-
 import { findTopic, TOPICS } from '../../src/content/topics';
 import { topicSchema } from '../../src/domain/topic-schema';
 import { toFahrenheit } from '../../src/domain/units';

@@ -1,4 +1,3 @@
-import { expect, test } from '@jest/globals';
 import * as fc from 'fast-check';
 import Papa from 'papaparse';
 
@@ -9,9 +8,9 @@ import type { Intake } from '../../src/domain/caffeine/schema';
 import { createFakeFiles } from '../support/fake-files';
 import { createCsvFile, ignoreProgress, importFile, planImport } from '../support/import-files';
 import {
-  buildBrewSession,
-  buildIntake,
-  buildIntakes,
+  buildIndexedSession,
+  buildIndexedIntake,
+  buildIndexedIntakes,
   readRecords,
 } from '../support/stored-records';
 import { openTestStore } from '../support/test-store';
@@ -45,8 +44,8 @@ async function expectRoundTrip(intakes: Intake[]) {
 }
 
 test('the intake CSV has a byte order mark and local times, oldest first', async () => {
-  const summer = buildIntake(1, { takenAt: Date.UTC(2026, 6, 2, 8) });
-  const text = await exportText(await openStoreWith([buildIntake(0), summer]), 'intakes');
+  const summer = buildIndexedIntake(1, { takenAt: Date.UTC(2026, 6, 2, 8) });
+  const text = await exportText(await openStoreWith([buildIndexedIntake(0), summer]), 'intakes');
   expect(text).toMatch(/^\uFEFFDate,Time,Drink,Caffeine \(mg\),Volume \(ml\),/);
   expect(parseRows(text)).toMatchObject([
     { Date: '2026-07-02', Time: '09:00:00', 'Time zone': 'UTC+01:00', 'Caffeine (mg)': '63' },
@@ -57,14 +56,17 @@ test('the intake CSV has a byte order mark and local times, oldest first', async
 test.each(['=1+1', '+1', '-1', '@SUM(A1)', '\t=1', '=1\n+1', '1/2'])(
   'the name %j is exported as text',
   async (name) => {
-    const text = await exportText(await openStoreWith([buildIntake(0, { name })]), 'intakes');
+    const text = await exportText(
+      await openStoreWith([buildIndexedIntake(0, { name })]),
+      'intakes',
+    );
     expect(parseRows(text)[0]?.Drink).toBe(`'${name}`);
   },
 );
 
 test('the brew CSV has numbers as numbers and the note as text', async () => {
   const store = await openTestStore();
-  await store.database.brewSessions.insert(buildBrewSession(0, { note: '=1+1, "sweet"' }));
+  await store.database.brewSessions.insert(buildIndexedSession(0, { note: '=1+1, "sweet"' }));
   expect(parseRows(await exportText(store, 'brews'))).toMatchObject([
     {
       Recipe: 'Morning cone',
@@ -77,16 +79,16 @@ test('the brew CSV has numbers as numbers and the note as text', async () => {
 });
 
 test('special names import back unchanged', async () => {
-  await expectRoundTrip(SPECIAL_NAMES.map((name, index) => buildIntake(index, { name })));
+  await expectRoundTrip(SPECIAL_NAMES.map((name, index) => buildIndexedIntake(index, { name })));
 });
 
 test('amounts with three decimal places import back unchanged', async () => {
-  await expectRoundTrip([buildIntake(0, { caffeineMg: 2.125, volumeMl: 354.882 })]);
+  await expectRoundTrip([buildIndexedIntake(0, { caffeineMg: 2.125, volumeMl: 354.882 })]);
 });
 
 test('both occurrences of the repeated autumn hour import back unchanged', async () => {
   const times = [Date.UTC(2026, 9, 25, 0, 30), Date.UTC(2026, 9, 25, 1, 30)];
-  await expectRoundTrip(times.map((takenAt, index) => buildIntake(index, { takenAt })));
+  await expectRoundTrip(times.map((takenAt, index) => buildIndexedIntake(index, { takenAt })));
 });
 
 test('random intakes import back unchanged', async () => {
@@ -107,13 +109,13 @@ test('random intakes import back unchanged', async () => {
 });
 
 test('an export imported into the same store adds nothing', async () => {
-  const store = await openStoreWith(buildIntakes(3));
+  const store = await openStoreWith(buildIndexedIntakes(3));
   const plan = await planImport(store, createCsvFile(await exportText(store, 'intakes')));
   expect(plan).toMatchObject({ records: { intakes: [] }, duplicateCount: 3 });
 });
 
 test('a row copied and changed in a spreadsheet is a new intake', async () => {
-  const store = await openStoreWith([buildIntake(0)]);
+  const store = await openStoreWith([buildIndexedIntake(0)]);
   const [row] = parseRows(await exportText(store, 'intakes'));
   const plan = await planImport(
     store,
@@ -123,7 +125,9 @@ test('a row copied and changed in a spreadsheet is a new intake', async () => {
 });
 
 test.each(['1,200', '1.200'])('%s mg typed into an export is not read as 1.2', async (amount) => {
-  const [row] = parseRows(await exportText(await openStoreWith([buildIntake(0)]), 'intakes'));
+  const [row] = parseRows(
+    await exportText(await openStoreWith([buildIndexedIntake(0)]), 'intakes'),
+  );
   const file = createCsvFile(Papa.unparse([{ ...row, 'Caffeine (mg)': amount }]));
   expect((await planImport(await openTestStore(), file)).records.intakes).toEqual([]);
 });

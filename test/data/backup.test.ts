@@ -1,4 +1,3 @@
-import { expect, test } from '@jest/globals';
 import { firstValueFrom } from 'rxjs';
 
 import { exportBackup } from '../../src/data/backup';
@@ -12,8 +11,8 @@ import { createFakeFiles, createPickedFile } from '../support/fake-files';
 import { ignoreProgress, importFile, loadFixture, planImport } from '../support/import-files';
 import {
   buildAllRecords,
-  buildIntake,
-  buildIntakes,
+  buildIndexedIntake,
+  buildIndexedIntakes,
   insertAllRecords,
   readAllRecords,
   readRecords,
@@ -90,7 +89,10 @@ test('a failed share does not count as a backup', async () => {
 
 test('an export holds each record once when equal times span its pages', async () => {
   const store = await openTestStore();
-  const intakes = buildIntakes(4500).map((intake, index) => ({ ...intake, takenAt: index % 3 }));
+  const intakes = buildIndexedIntakes(4500).map((intake, index) => ({
+    ...intake,
+    takenAt: index % 3,
+  }));
   await store.database.intakes.bulkInsert(intakes);
   const files = createFakeFiles();
   await exportBackup(store, files, ignoreProgress);
@@ -111,10 +113,10 @@ test('a second import adds nothing', async () => {
 
 test('an import keeps records added or edited since the backup', async () => {
   const store = await openTestStore();
-  await store.database.intakes.insert(buildIntake(0));
+  await store.database.intakes.insert(buildIndexedIntake(0));
   const file = await exportFile(store);
   await patchRecord(store, store.database.intakes, 'intake-0', { name: 'Edited' });
-  await store.database.intakes.insert(buildIntake(1, { name: 'Added' }));
+  await store.database.intakes.insert(buildIndexedIntake(1, { name: 'Added' }));
 
   await importFile(store, file);
   expect(await readIntakeNames(store)).toEqual(['Edited', 'Added']);
@@ -122,7 +124,7 @@ test('an import keeps records added or edited since the backup', async () => {
 
 test('an import restores a record deleted since the backup', async () => {
   const store = await openTestStore();
-  await store.database.intakes.insert(buildIntake(0));
+  await store.database.intakes.insert(buildIndexedIntake(0));
   const file = await exportFile(store);
   await removeRecord(store.database.intakes, 'intake-0');
 
@@ -132,12 +134,12 @@ test('an import restores a record deleted since the backup', async () => {
 
 test('a newer record replaces the stored one and moves to its new time', async () => {
   const store = await openTestStore();
-  await store.database.intakes.bulkInsert(buildIntakes(2));
-  const moved = buildIntake(0, { name: 'Moved', takenAt: 0, updatedAt: store.clock.now() });
+  await store.database.intakes.bulkInsert(buildIndexedIntakes(2));
+  const moved = buildIndexedIntake(0, { name: 'Moved', takenAt: 0, updatedAt: store.clock.now() });
 
   const plan = await importFile(
     store,
-    await exportFile(store, { intakes: [moved, buildIntake(0)] }),
+    await exportFile(store, { intakes: [moved, buildIndexedIntake(0)] }),
   );
   expect(plan.updateCount).toBe(1);
   expect(await readIntakeNames(store)).toEqual(['Espresso', 'Moved']);
@@ -145,7 +147,7 @@ test('a newer record replaces the stored one and moves to its new time', async (
 
 test('an edit made after the preview is not overwritten', async () => {
   const store = await openTestStore();
-  const intake = buildIntake(0);
+  const intake = buildIndexedIntake(0);
   await store.database.intakes.insert(intake);
   const intakes = [{ ...intake, name: 'From backup', updatedAt: intake.updatedAt + 1 }];
   const plan = await planImport(store, await exportFile(store, { intakes }));
@@ -175,7 +177,10 @@ test('settings changed since the backup are kept', async () => {
 
 test.each([
   [{ version: 2, intakes: 'restructured' }, 'newer version of the app'],
-  [{ intakes: [buildIntake(0), buildIntake(1, { caffeineMg: -1 })] }, '“caffeineMg” in intake 2'],
+  [
+    { intakes: [buildIndexedIntake(0), buildIndexedIntake(1, { caffeineMg: -1 })] },
+    '“caffeineMg” in intake 2',
+  ],
   [{ beans: undefined }, 'the list of beans is missing'],
   [{ settings: null }, 'the settings section is missing'],
 ])('an invalid backup changes nothing and names the cause (%#)', async (overrides, expected) => {
@@ -188,7 +193,7 @@ test.each([
 test('an interrupted import completes when it is run again after a relaunch', async () => {
   const storage = createTestStorage();
   const store = await openTestStore({ storage });
-  const intakes = buildIntakes(1200);
+  const intakes = buildIndexedIntakes(1200);
   const file = await exportFile(store, { intakes });
   const failAfterFirstBatch = async () => storage.failWrites(true);
   const plan = await planImport(store, file);

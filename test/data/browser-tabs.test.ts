@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { afterEach, expect, jest, test } from '@jest/globals';
 import { IDBFactory, IDBKeyRange } from 'fake-indexeddb';
 import { firstValueFrom, skip } from 'rxjs';
 
@@ -8,7 +7,7 @@ import { eraseUserData } from '../../src/data/erase';
 import { observeNewest } from '../../src/data/records';
 import { closeStore, type Store } from '../../src/data/store';
 import { FakeClock } from '../support/fake-clock';
-import { buildIntake } from '../support/stored-records';
+import { buildIndexedIntake } from '../support/stored-records';
 
 const openTabs: Store[] = [];
 
@@ -33,7 +32,7 @@ async function openTab(indexedDB: IDBFactory) {
 async function openTwoTabs() {
   const indexedDB = new IDBFactory();
   const firstTab = await openTab(indexedDB);
-  await firstTab.database.intakes.insert(buildIntake(1));
+  await firstTab.database.intakes.insert(buildIndexedIntake(1));
   const intakes = observeNewest((await openTab(indexedDB)).database.intakes, 5);
   const nextList = firstValueFrom(intakes.pipe(skip(1)));
   await firstValueFrom(intakes);
@@ -43,9 +42,9 @@ async function openTwoTabs() {
 test('an insert in one tab reaches a live query in another', async () => {
   const { firstTab, nextList } = await openTwoTabs();
 
-  await firstTab.database.intakes.insert(buildIntake(0));
+  await firstTab.database.intakes.insert(buildIndexedIntake(0));
 
-  expect(await nextList).toEqual([buildIntake(0), buildIntake(1)]);
+  expect(await nextList).toEqual([buildIndexedIntake(0), buildIndexedIntake(1)]);
 });
 
 test('erasing in one tab empties a live query in another', async () => {

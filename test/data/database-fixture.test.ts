@@ -1,7 +1,5 @@
 import { copyFileSync } from 'node:fs';
 
-import { expect, test } from '@jest/globals';
-
 import expectedRecords from '../fixtures/format-1/database-records.json';
 import { readAllRecords } from '../support/stored-records';
 import { createDatabasePath } from '../support/temporary-database';

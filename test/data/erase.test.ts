@@ -1,4 +1,3 @@
-import { describe, expect, test } from '@jest/globals';
 import { filter, firstValueFrom } from 'rxjs';
 
 import { eraseUserData } from '../../src/data/erase';
@@ -9,8 +8,8 @@ import { DEFAULT_SETTINGS } from '../../src/domain/settings/defaults';
 import { createBrowserStorage } from '../support/browser-storage';
 import {
   buildAllRecords,
-  buildIntake,
-  buildIntakes,
+  buildIndexedIntake,
+  buildIndexedIntakes,
   insertAllRecords,
   readAllRecords,
 } from '../support/stored-records';
@@ -78,7 +77,7 @@ describe.each([
     await findRecord(intakes, 'intake-0');
     await eraseUserData(store);
 
-    await intakes.insert(buildIntake(0, { name: 'Restored' }));
+    await intakes.insert(buildIndexedIntake(0, { name: 'Restored' }));
 
     expect(await findRecord(intakes, 'intake-0')).toMatchObject({ name: 'Restored' });
   });
@@ -89,7 +88,7 @@ test('no text of a current, edited or deleted record stays in the SQLite file or
   const store = await openFilledStore(createTestStorage(databasePath));
   const { intakes } = store.database;
   // More than one erase batch.
-  await intakes.bulkUpsert(buildIntakes(2500, { name: MARKER }));
+  await intakes.bulkUpsert(buildIndexedIntakes(2500, { name: MARKER }));
   await patchRecord(store, intakes, 'intake-0', { name: 'Renamed' });
   await removeRecord(intakes, 'intake-1');
   expect(findFilesContaining(databasePath, MARKER)).not.toEqual([]);

@@ -1,8 +1,10 @@
-import { expect, test } from '@jest/globals';
+import { once } from 'es-toolkit/function';
 
+import { eraseUserData } from '../../src/data/erase';
 import { applyImport } from '../../src/data/import';
 import { patchRecord, removeRecord } from '../../src/data/records';
 import type { Store } from '../../src/data/store';
+import { BATCH_SIZE } from '../../src/domain/backup/progress';
 import {
   createCsvFile,
   ignoreProgress,
@@ -10,7 +12,7 @@ import {
   loadFixture,
   planImport,
 } from '../support/import-files';
-import { buildIntake, readRecords } from '../support/stored-records';
+import { buildIndexedIntake, readRecords } from '../support/stored-records';
 import { openTestStore } from '../support/test-store';
 
 const LOG_FILE = loadFixture('imports/date-and-time-columns.csv');
@@ -57,7 +59,9 @@ test('an overlapping file adds only its surplus rows', async () => {
 test('a drink logged in the app in the same minute matches one row, in every import', async () => {
   const store = await openTestStore();
   const takenAt = Date.parse('2026-11-02T14:10:37');
-  await store.database.intakes.insert(buildIntake(0, { name: 'Tablet', caffeineMg: 50, takenAt }));
+  await store.database.intakes.insert(
+    buildIndexedIntake(0, { name: 'Tablet', caffeineMg: 50, takenAt }),
+  );
   await importFile(store, LOG_FILE);
   await importFile(store, LOG_FILE);
   expect(await readSortedNames(store)).toEqual(LOG_NAMES);
@@ -78,4 +82,18 @@ test('a row deleted in the app is imported again', async () => {
   await removeRecord(store.database.intakes, await findTabletId(store));
   await importFile(store, LOG_FILE);
   expect(await readSortedNames(store)).toEqual(LOG_NAMES);
+});
+
+test('erasing all data stops an import that is still writing', async () => {
+  const store = await openTestStore();
+  const rows = Array.from({ length: 2 * BATCH_SIZE }, () => '2026-11-02 08:00,Filter,95');
+  const plan = await planImport(store, createCsvFile('time,drink,mg', ...rows));
+  await expect(
+    applyImport(
+      store,
+      plan,
+      once(() => eraseUserData(store)),
+    ),
+  ).rejects.toThrow('erased');
+  expect(await readSortedNames(store)).toEqual([]);
 });

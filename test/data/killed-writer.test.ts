@@ -2,7 +2,6 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
-import { expect, test } from '@jest/globals';
 import * as fc from 'fast-check';
 
 import { readRecords } from '../support/stored-records';

@@ -1,12 +1,15 @@
 import { copyFileSync } from 'node:fs';
 
-import { expect, test } from '@jest/globals';
-
 import { eraseUserData } from '../../src/data/erase';
 import type { Intake } from '../../src/domain/caffeine/schema';
 import { createBrowserStorage } from '../support/browser-storage';
 import { defineNextVersion, renameIntake } from '../support/next-version';
-import { buildIntake, buildIntakes, NEWEST_TIME, readRecords } from '../support/stored-records';
+import {
+  buildIndexedIntake,
+  buildIndexedIntakes,
+  NEWEST_TIME,
+  readRecords,
+} from '../support/stored-records';
 import { createDatabasePath, findFilesContaining } from '../support/temporary-database';
 import { createTestStorage, type TestStorage } from '../support/test-storage';
 import { openTestStore } from '../support/test-store';
@@ -14,7 +17,7 @@ import { openTestStore } from '../support/test-store';
 type Storage = Pick<TestStorage, 'openStorage'>;
 
 // Three migration batches.
-const INTAKES = buildIntakes(450);
+const INTAKES = buildIndexedIntakes(450);
 const MIGRATED_INTAKES = INTAKES.map(renameIntake);
 
 const NEXT_VERSION = defineNextVersion(renameIntake);
@@ -47,16 +50,19 @@ test('a new version migrates every record', async () => {
 });
 
 test('a record saved after the migration is not migrated at the next launch', async () => {
-  const storage = await fillStorage(createTestStorage(), [buildIntake(1)]);
+  const storage = await fillStorage(createTestStorage(), [buildIndexedIntake(1)]);
   const { database } = await openTestStore({ storage, definitions: NEXT_VERSION });
 
-  await database.intakes.insert(buildIntake(0));
+  await database.intakes.insert(buildIndexedIntake(0));
 
-  expect(await openAndReadIntakes(storage)).toEqual([buildIntake(0), renameIntake(buildIntake(1))]);
+  expect(await openAndReadIntakes(storage)).toEqual([
+    buildIndexedIntake(0),
+    renameIntake(buildIndexedIntake(1)),
+  ]);
 });
 
 test('a strategy that changes the time field changes the order', async () => {
-  const storage = await fillStorage(createTestStorage(), buildIntakes(2));
+  const storage = await fillStorage(createTestStorage(), buildIndexedIntakes(2));
   const invertTime = (intake: Intake) => ({ ...intake, takenAt: NEWEST_TIME - intake.takenAt });
 
   const intakes = await openAndReadIntakes(storage, defineNextVersion(invertTime));
@@ -125,5 +131,5 @@ test('a failed migration leaves no copy of a record that survives erasing', asyn
 
   await eraseUserData(await openTestStore({ storage, definitions: NEXT_VERSION }));
 
-  expect(findFilesContaining(databasePath, buildIntake(0).name)).toEqual([]);
+  expect(findFilesContaining(databasePath, buildIndexedIntake(0).name)).toEqual([]);
 });

@@ -1,4 +1,3 @@
-import { afterEach, describe, expect, jest, test } from '@jest/globals';
 import { IDBCursor } from 'fake-indexeddb';
 import { firstValueFrom, type Observable } from 'rxjs';
 
@@ -7,7 +6,7 @@ import { observeNewest, observePages, observeRange } from '../../src/data/record
 import type { Services } from '../../src/domain/services';
 import { HOUR_MS } from '../../src/domain/time';
 import { createBrowserStorage } from '../support/browser-storage';
-import { buildBrewSession, buildIntakes, NEWEST_TIME } from '../support/stored-records';
+import { buildIndexedSession, buildIndexedIntakes, NEWEST_TIME } from '../support/stored-records';
 import { createTestStorage } from '../support/test-storage';
 import { openTestStore } from '../support/test-store';
 
@@ -62,10 +61,10 @@ const QUERY_CASES: QueryCase[] = [
 
 async function openFilledDatabase(storage: Pick<Services, 'openStorage'>) {
   const { database } = await openTestStore({ storage });
-  await database.intakes.bulkInsert(buildIntakes(RECORD_COUNT));
+  await database.intakes.bulkInsert(buildIndexedIntakes(RECORD_COUNT));
   await database.brewSessions.bulkInsert(
     Array.from({ length: RECORD_COUNT }, (_, index) =>
-      buildBrewSession(index, { recipeId: `recipe-${index % 4}`, beanId: `bean-${index % 5}` }),
+      buildIndexedSession(index, { recipeId: `recipe-${index % 4}`, beanId: `bean-${index % 5}` }),
     ),
   );
   return database;

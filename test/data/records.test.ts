@@ -1,4 +1,3 @@
-import { describe, expect, test } from '@jest/globals';
 import { filter, firstValueFrom, type Observable } from 'rxjs';
 
 import {
@@ -16,9 +15,9 @@ import { HOUR_MS, MAX_INSTANT } from '../../src/domain/time';
 import { createBrowserStorage } from '../support/browser-storage';
 import { FakeClock } from '../support/fake-clock';
 import {
-  buildBrewSession,
-  buildIntake,
-  buildIntakes,
+  buildIndexedSession,
+  buildIndexedIntake,
+  buildIndexedIntakes,
   NEWEST_TIME,
 } from '../support/stored-records';
 import { createTestStorage } from '../support/test-storage';
@@ -54,17 +53,17 @@ describe.each([
   }
 
   test('a record reads back with exactly the fields that were inserted', async () => {
-    const { intakes } = await openWithIntakes([buildIntake(0)]);
+    const { intakes } = await openWithIntakes([buildIndexedIntake(0)]);
 
-    expect(await findRecord(intakes, 'intake-0')).toEqual(buildIntake(0));
+    expect(await findRecord(intakes, 'intake-0')).toEqual(buildIndexedIntake(0));
   });
 
   test('an insert does not modify its argument', async () => {
-    const intake = buildIntake(0);
+    const intake = buildIndexedIntake(0);
 
     await openWithIntakes([intake]);
 
-    expect(intake).toEqual(buildIntake(0));
+    expect(intake).toEqual(buildIndexedIntake(0));
   });
 
   test('findRecord returns null for an unknown id', async () => {
@@ -74,13 +73,13 @@ describe.each([
   });
 
   test('observeNewest returns the newest records first, up to the limit', async () => {
-    const { intakes } = await openWithIntakes(buildIntakes(12).reverse());
+    const { intakes } = await openWithIntakes(buildIndexedIntakes(12).reverse());
 
     expect(await readIds(observeNewest(intakes, 3))).toEqual(['intake-0', 'intake-1', 'intake-2']);
   });
 
   test('observeRange includes its start and excludes its end', async () => {
-    const { intakes } = await openWithIntakes(buildIntakes(5));
+    const { intakes } = await openWithIntakes(buildIndexedIntakes(5));
 
     const range = observeRange(intakes, NEWEST_TIME - 3 * HOUR_MS, NEWEST_TIME - HOUR_MS);
 
@@ -89,8 +88,8 @@ describe.each([
 
   test('an unbounded range includes the earliest and latest valid instants', async () => {
     const { intakes } = await openWithIntakes([
-      buildIntake(0, { takenAt: 0 }),
-      buildIntake(1, { takenAt: MAX_INSTANT }),
+      buildIndexedIntake(0, { takenAt: 0 }),
+      buildIndexedIntake(1, { takenAt: MAX_INSTANT }),
     ]);
 
     expect(await readIds(observeRange(intakes, -Infinity, Infinity))).toEqual([
@@ -104,10 +103,10 @@ describe.each([
     async (values) => {
       const { brewSessions } = (await openTestStore({ storage: createStorage() })).database;
       await brewSessions.bulkInsert([
-        buildBrewSession(0),
-        buildBrewSession(1, values),
-        buildBrewSession(2),
-        buildBrewSession(3, values),
+        buildIndexedSession(0),
+        buildIndexedSession(1, values),
+        buildIndexedSession(2),
+        buildIndexedSession(3, values),
       ]);
 
       expect(await readIds(observeNewest(brewSessions, 2, values))).toEqual(['brew-1', 'brew-3']);
@@ -115,7 +114,7 @@ describe.each([
   );
 
   test('a patch to the time field reorders the record', async () => {
-    const { store, intakes } = await openWithIntakes(buildIntakes(2));
+    const { store, intakes } = await openWithIntakes(buildIndexedIntakes(2));
 
     await patchRecord(store, intakes, 'intake-1', { takenAt: NEWEST_TIME + 1 });
 
@@ -123,16 +122,16 @@ describe.each([
   });
 
   test('an upsert of the time field reorders the record', async () => {
-    const { intakes } = await openWithIntakes(buildIntakes(2));
+    const { intakes } = await openWithIntakes(buildIndexedIntakes(2));
 
-    await intakes.upsert(buildIntake(1, { takenAt: NEWEST_TIME + 1 }));
+    await intakes.upsert(buildIndexedIntake(1, { takenAt: NEWEST_TIME + 1 }));
 
     expect(await readIds(observeNewest(intakes, 2))).toEqual(['intake-1', 'intake-0']);
   });
 
   test('a patch increases updatedAt even if the clock was set back', async () => {
     const { store, intakes } = await openWithIntakes(
-      [buildIntake(0)],
+      [buildIndexedIntake(0)],
       new FakeClock(NEWEST_TIME - HOUR_MS),
     );
 
@@ -142,7 +141,7 @@ describe.each([
   });
 
   test('observeRecord emits null after a removal', async () => {
-    const { intakes } = await openWithIntakes([buildIntake(0)]);
+    const { intakes } = await openWithIntakes([buildIndexedIntake(0)]);
     const removal = waitForValue(observeRecord(intakes, 'intake-0'), (record) => !record);
 
     await removeRecord(intakes, 'intake-0');
@@ -153,29 +152,29 @@ describe.each([
   test.each(['insert', 'upsert', 'insertIfNotExists'] as const)(
     '%s restores a removed record to a live query',
     async (method) => {
-      const { intakes } = await openWithIntakes([buildIntake(0)]);
+      const { intakes } = await openWithIntakes([buildIndexedIntake(0)]);
       await removeRecord(intakes, 'intake-0');
       const restored = waitForValue(observeNewest(intakes, 5), (records) => records.length > 0);
 
-      await intakes[method](buildIntake(0));
+      await intakes[method](buildIndexedIntake(0));
 
-      expect(await restored).toEqual([buildIntake(0)]);
+      expect(await restored).toEqual([buildIndexedIntake(0)]);
     },
   );
 
   test('the first page has 50 records and a cursor', async () => {
-    const { intakes } = await openWithIntakes(buildIntakes(60));
+    const { intakes } = await openWithIntakes(buildIndexedIntakes(60));
 
     expect(await firstValueFrom(observePages(intakes, []))).toEqual({
-      records: buildIntakes(50),
-      nextCursor: buildIntake(49).takenAt,
+      records: buildIndexedIntakes(50),
+      nextCursor: buildIndexedIntake(49).takenAt,
     });
   });
 
   test.each([1, 7, 70])(
     'paging returns every record once when %i share each instant',
     async (tieCount) => {
-      const records = buildIntakes(160).map((intake, index) => ({
+      const records = buildIndexedIntakes(160).map((intake, index) => ({
         ...intake,
         id: String(index).padStart(3, '0'),
         takenAt: NEWEST_TIME - Math.floor(index / tieCount),
@@ -187,8 +186,8 @@ describe.each([
   );
 
   test('a record that moves to another page is never listed twice', async () => {
-    const { store, intakes } = await openWithIntakes(buildIntakes(120));
-    const pages = observePages(intakes, [buildIntake(49).takenAt]);
+    const { store, intakes } = await openWithIntakes(buildIndexedIntakes(120));
+    const pages = observePages(intakes, [buildIndexedIntake(49).takenAt]);
     const moved = waitForValue(pages, ({ records }) => records[0]?.id === 'intake-60');
     await firstValueFrom(pages);
 

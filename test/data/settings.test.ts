@@ -1,4 +1,3 @@
-import { expect, test } from '@jest/globals';
 import { firstValueFrom } from 'rxjs';
 
 import { observeSettings, updateSettings, writeSettings } from '../../src/data/settings';

@@ -1,12 +1,10 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 
-import { describe, expect, test } from '@jest/globals';
-
 import { findRecord, patchRecord } from '../../src/data/records';
 import {
   buildAllRecords,
-  buildIntake,
-  buildIntakes,
+  buildIndexedIntake,
+  buildIndexedIntakes,
   insertAllRecords,
   readAllRecords,
   readRecords,
@@ -107,7 +105,7 @@ describe('a failed write', () => {
       const { intakes } = (await openTestStore({ storage })).database;
       failStatements(storage, pattern);
 
-      await expect(intakes.bulkInsert(buildIntakes(1500))).rejects.toThrow('SQLITE_IOERR');
+      await expect(intakes.bulkInsert(buildIndexedIntakes(1500))).rejects.toThrow('SQLITE_IOERR');
 
       expect(await readRecords(intakes)).toEqual([]);
     },
@@ -117,7 +115,7 @@ describe('a failed write', () => {
     const storage = createTestStorage();
     const store = await openTestStore({ storage });
     const { intakes } = store.database;
-    await intakes.insert(buildIntake(0));
+    await intakes.insert(buildIndexedIntake(0));
     const renameIntake = () => patchRecord(store, intakes, 'intake-0', { name: 'Doppio' });
     storage.failWrites(true);
     await expect(renameIntake()).rejects.toThrow('SQLITE_FULL');
@@ -133,7 +131,7 @@ describe('a failed write', () => {
     const { intakes } = (await openTestStore({ storage })).database;
     storage.getConnection().pragma('max_page_count = 1');
 
-    await expect(intakes.bulkInsert(buildIntakes(500))).rejects.toMatchObject({
+    await expect(intakes.bulkInsert(buildIndexedIntakes(500))).rejects.toMatchObject({
       code: 'SQLITE_FULL',
     });
   });

@@ -1,7 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { expect, jest, test } from '@jest/globals';
-
 import { createProgressReporter } from '../../src/domain/backup/progress';
 import { FakeClock } from '../support/fake-clock';
 

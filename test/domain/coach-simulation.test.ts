@@ -1,5 +1,3 @@
-import { describe, expect, test } from '@jest/globals';
-
 import { measureSuccessRates, TASTERS } from '../support/coach-simulation';
 
 const SEED = 1000;

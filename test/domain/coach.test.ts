@@ -1,5 +1,3 @@
-import { describe, expect, test } from '@jest/globals';
-
 import { type Advice, suggestAdjustment } from '../../src/domain/brew/coach';
 import type { BrewSession } from '../../src/domain/brew/session-schema';
 import { createTestSession, getRecipe } from '../support/coach-sessions';

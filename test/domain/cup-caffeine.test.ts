@@ -1,5 +1,3 @@
-import { expect, test } from '@jest/globals';
-
 import type { BeanKind } from '../../src/domain/brew/constants';
 import { estimateCup } from '../../src/domain/brew/cup-caffeine';
 import type { Recipe } from '../../src/domain/brew/recipe-schema';

@@ -1,4 +1,3 @@
-import { describe, expect, test } from '@jest/globals';
 import { format } from 'date-fns/format';
 
 import type { PickedFile } from '../../src/domain/files';

@@ -1,5 +1,3 @@
-import { expect, jest, test } from '@jest/globals';
-
 import { readSource } from '../../src/domain/import/read-source';
 import { createPickedFile } from '../support/fake-files';
 import { ignoreProgress, loadFixture } from '../support/import-files';

@@ -1,5 +1,3 @@
-import { expect, test } from '@jest/globals';
-
 import { parseTimestamp } from '../../src/domain/import/timestamp';
 
 function parseToIso(dateText: string, timeText = '', zoneText = '') {

@@ -1,5 +1,3 @@
-import { describe, expect, test } from '@jest/globals';
-
 import { searchByName } from '../../src/domain/drinks/search';
 
 const ITEMS = [

@@ -1,6 +1,5 @@
 import { existsSync } from 'node:fs';
 
-import { describe, expect, test } from '@jest/globals';
 import { difference } from 'es-toolkit/array';
 import { AndroidConfig, XML } from 'expo/config-plugins';
 

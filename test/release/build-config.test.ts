@@ -1,5 +1,3 @@
-import { expect, test } from '@jest/globals';
-
 import { readProjectFile } from './support/project-files';
 import { expo as appConfig } from '../../app.json';
 import { build as buildProfiles } from '../../eas.json';

@@ -1,7 +1,5 @@
 import { relative } from 'node:path';
 
-import { expect, test } from '@jest/globals';
-
 import { findForbiddenModules } from './support/bundle-contents';
 import { PROJECT_ROOT } from './support/project-files';
 

@@ -1,5 +1,3 @@
-import { describe, expect, test } from '@jest/globals';
-
 import { setUpNativeProject } from './support/native-project';
 import { readProjectFile, readThemeColor } from './support/project-files';
 

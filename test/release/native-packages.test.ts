@@ -1,6 +1,5 @@
 import { join } from 'node:path';
 
-import { expect, test } from '@jest/globals';
 import { intersection } from 'es-toolkit/array';
 import { pick } from 'es-toolkit/object';
 

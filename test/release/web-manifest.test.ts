@@ -1,8 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { expect, test } from '@jest/globals';
-
 import { PROJECT_ROOT, readProjectFile, readThemeColor } from './support/project-files';
 import manifest from '../../public/manifest.json';
 

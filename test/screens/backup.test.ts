@@ -11,10 +11,7 @@ import {
   pressControl,
   waitUntilSettled,
 } from '../support/launch-app';
-import { buildBrewSession, buildIntake } from '../support/stored-records';
-
-// Settings imports the date picker, whose Android module requires native code on import.
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+import { buildIndexedSession, buildIndexedIntake } from '../support/stored-records';
 
 type App = Awaited<ReturnType<typeof launchApp>>;
 
@@ -51,7 +48,10 @@ test.each([
   ['Intakes', 'Espresso,63'],
   ['Brews', 'Morning cone'],
 ])('Export CSV shares the %s', async (label, expectedText) => {
-  const seedStore = seedRecords({ intakes: [buildIntake(0)], brewSessions: [buildBrewSession(0)] });
+  const seedStore = seedRecords({
+    intakes: [buildIndexedIntake(0)],
+    brewSessions: [buildIndexedSession(0)],
+  });
   const app = await launchApp({ seedStore });
   await openTab('Settings');
   await pressButton('Export CSV');
@@ -61,7 +61,7 @@ test.each([
 
 test('log A, export, log B, import: A and B are there once each', async () => {
   const app = await launchApp({
-    seedStore: seedRecords({ intakes: [buildIntake(0, { name: 'A' })] }),
+    seedStore: seedRecords({ intakes: [buildIndexedIntake(0, { name: 'A' })] }),
   });
   await openTab('Settings');
   await pressButton('Export backup');

@@ -1,4 +1,5 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { mockAndroidDialogDateChange } from '@react-native-community/datetimepicker/jest';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
@@ -16,9 +17,7 @@ import { buildIntake, parseTime } from '../support/records';
 async function pickTime(time) {
   const date = new Date(parseTime(time));
   if (Platform.OS === 'android') {
-    jest
-      .spyOn(DateTimePickerAndroid, 'open')
-      .mockImplementationOnce(({ onValueChange }) => onValueChange({}, date));
+    mockAndroidDialogDateChange(date);
     await pressButton(/^Time: \d/);
   } else {
     await act(async () => screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, date));

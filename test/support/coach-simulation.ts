@@ -17,7 +17,7 @@ const TOLERANCE = { clicks: 1, ratio: 0.5 };
 /** Each click finer lengthens a shot by this factor. */
 const SHOT_TIME_FACTOR = 1.08;
 
-export interface Taster {
+interface Taster {
   /** Standard deviation of the perceived grind error. */
   noiseClicks: number;
   /** Standard deviation of the perceived ratio error. */

@@ -4,6 +4,14 @@ import { format } from 'node:util';
 import { Skia } from '@shopify/react-native-skia';
 import { configure } from '@testing-library/react-native';
 
+// The date picker's Android dialogs are native modules, which it requires on import.
+for (const name of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+  jest.doMock(
+    `@react-native-community/datetimepicker/src/specs/NativeModule${name}Picker`,
+    () => ({}),
+  );
+}
+
 configure({ asyncUtilTimeout: 10_000 });
 
 // React Navigation and LegendList update state from their own timers, which no test can wrap in

@@ -42,7 +42,7 @@ const RECIPE: Recipe = {
 };
 
 /** Each `index` is one hour older than the one before it. */
-export function buildIntake(index: number, overrides: Partial<Intake> = {}): Intake {
+export function buildIndexedIntake(index: number, overrides: Partial<Intake> = {}): Intake {
   return {
     ...TIMESTAMPS,
     id: `intake-${index}`,
@@ -56,12 +56,15 @@ export function buildIntake(index: number, overrides: Partial<Intake> = {}): Int
   };
 }
 
-export function buildIntakes(count: number, overrides: Partial<Intake> = {}): Intake[] {
-  return Array.from({ length: count }, (_, index) => buildIntake(index, overrides));
+export function buildIndexedIntakes(count: number, overrides: Partial<Intake> = {}): Intake[] {
+  return Array.from({ length: count }, (_, index) => buildIndexedIntake(index, overrides));
 }
 
 /** Each `index` is one hour older than the one before it. */
-export function buildBrewSession(index: number, overrides: Partial<BrewSession> = {}): BrewSession {
+export function buildIndexedSession(
+  index: number,
+  overrides: Partial<BrewSession> = {},
+): BrewSession {
   const finishedAt = NEWEST_TIME - index * HOUR_MS;
   return {
     id: `brew-${index}`,
@@ -124,14 +127,14 @@ export function buildAllRecords(text: string): RecordsByCollection {
       },
     ],
     brewSessions: [
-      buildBrewSession(0, { note: text }),
-      buildBrewSession(1, { beanId: '', bean: null, rating: null }),
+      buildIndexedSession(0, { note: text }),
+      buildIndexedSession(1, { beanId: '', bean: null, rating: null }),
     ],
     brewSetups: [{ ...parameters, recipeId: text, updatedAt: NEWEST_TIME }],
     favourites: [{ id: 'favourite-0', drinkId: text, createdAt: NEWEST_TIME }],
     intakes: [
-      buildIntake(0),
-      buildIntake(1, { name: text, drinkId: null, volumeMl: null, sipMinutes: 30 }),
+      buildIndexedIntake(0),
+      buildIndexedIntake(1, { name: text, drinkId: null, volumeMl: null, sipMinutes: 30 }),
     ],
     myDrinks: [{ ...TIMESTAMPS, id: 'my-drink-0', name: text, caffeineMg: 92.5, volumeMl: 250 }],
     recipes: [{ ...RECIPE, ...TIMESTAMPS, name: text }],

@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { afterEach } from '@jest/globals';
-
 import { FakeClock } from './fake-clock';
 import { createTestStorage } from './test-storage';
 import type { COLLECTION_DEFINITIONS } from '../../src/data/collections';

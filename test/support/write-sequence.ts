@@ -1,4 +1,4 @@
-import { buildIntake, NEWEST_TIME } from './stored-records';
+import { buildIndexedIntake, NEWEST_TIME } from './stored-records';
 import type { Intake } from '../../src/domain/caffeine/schema';
 
 type Write =
@@ -16,16 +16,16 @@ export function getWrite(writeIndex: number): Write {
       return {
         kind: 'insert',
         intakes: Array.from({ length: BATCH_SIZE }, (_, offset) =>
-          buildIntake(firstIndex + offset),
+          buildIndexedIntake(firstIndex + offset),
         ),
       };
     case 1:
       return {
         kind: 'update',
-        intake: buildIntake(firstIndex, { takenAt: NEWEST_TIME + writeIndex }),
+        intake: buildIndexedIntake(firstIndex, { takenAt: NEWEST_TIME + writeIndex }),
       };
     default:
-      return { kind: 'remove', id: buildIntake(firstIndex + 1).id };
+      return { kind: 'remove', id: buildIndexedIntake(firstIndex + 1).id };
   }
 }
 

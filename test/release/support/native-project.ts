@@ -3,8 +3,6 @@ import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs'
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { afterAll, beforeAll } from '@jest/globals';
-
 import { PROJECT_ROOT } from './project-files';
 
 const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets', 'plugins', 'public/fonts'];
