@@ -20,7 +20,7 @@ export function createNumberFieldSchema({
   parse = parseAmount,
 }: NumberFieldRules): z.ZodType<number, string> {
   const error = `Enter a number from ${min} to ${max}${unit ? ` ${unit}` : ''}`;
-  return z.string().transform(parse).pipe(z.number({ error }).min(min).max(max));
+  return z.string().transform(parse).pipe(z.number(error).min(min, error).max(max, error));
 }
 
 /** Like `createNumberFieldSchema`, but a blank field is valid and outputs `null`. */

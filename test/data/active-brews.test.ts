@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { addActiveBrew, updateTimer } from '../../src/data/active-brews';
 import { findRecord } from '../../src/data/records';
-import { getDefaultParameters } from '../../src/domain/brew/brew-fields';
+import { getDefaultParameters } from '../../src/domain/brew/initial-parameters';
 import { applyTimerEvent } from '../../src/domain/brew/timer-machine';
 import { IDLE_TIMER } from '../../src/domain/brew/timer-state';
 import { FakeClock } from '../support/fake-clock';

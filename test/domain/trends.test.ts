@@ -60,17 +60,19 @@ test('the insight names the habit that cost the most nights', () => {
   );
 });
 
-test('of two habits that would save the same nights, the insight names the later', () => {
+test('of two habits that would save the same nights, the insight names the one that lowers them more', () => {
   const intakes = [
     ...buildHabit('Filter coffee', 250, '08:00'),
     ...buildHabit('Espresso', 64, '15:30'),
   ];
-  expect(describeWeek(intakes)).toMatch(/^Without your 15:30 espresso, 7 more/);
+  expect(describeWeek(intakes)).toMatch(/^Without your 08:00 filter coffee, 7 more/);
 });
 
-test('the insight says so when no single habit explains the nights', () => {
+test('when no single habit would save a night, the insight gives the largest reduction', () => {
   const intakes = [...buildHabit('Latte', 200, '17:00'), ...buildHabit('Cola', 150, '20:00')];
-  expect(describeWeek(intakes)).toMatch(/^You were over 50 mg on 7 of the last 7 nights/);
+  expect(describeWeek(intakes)).toMatch(
+    /^You were over 50 mg on 7 of the last 7 nights. Without your 20:00 cola.* 93 mg, not 199 mg/,
+  );
 });
 
 test('nights before the first logged drink are not counted as good ones', () => {

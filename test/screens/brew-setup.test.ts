@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { openSetup, seedRecords } from './flows';
+import { copyBean } from '../../src/domain/brew/session';
 import { fillField, launchApp, pressButton, pressControl } from '../support/launch-app';
-import { buildSession } from '../support/records';
+import { buildBean, buildSession } from '../support/records';
 
 function launchSetup(recipeId, options = {}) {
   return launchApp({ url: `coffee://brew/setup/${recipeId}`, ...options });
@@ -83,6 +84,15 @@ test("the coach's change is applied in one tap", async () => {
   await pressButton('Use grinder 21');
   await pressButton(/^Bean, grinder/);
   expect(screen.getByLabelText('Grinder setting')).toHaveDisplayValue('21');
+});
+
+test('the bean and grinder setting of the last brew carry over', async () => {
+  const bean = buildBean();
+  const brewSessions = [
+    buildSession('pourover', '08:00', { ...copyBean(bean), grinderSetting: 28 }),
+  ];
+  await launchSetup('pourover', { seedStore: seedRecords({ beans: [bean], brewSessions }) });
+  expect(screen.getByText('Kochere · grinder 28')).toBeOnTheScreen();
 });
 
 test('the tip card opens its article', async () => {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { findRecipe } from '../../src/content/recipes';
-import { getDefaultParameters } from '../../src/domain/brew/brew-fields';
+import { getDefaultParameters } from '../../src/domain/brew/initial-parameters';
 import { createSession } from '../../src/domain/brew/session';
 
 /** `text` without an offset is local time. A time alone is on 12 January 2027. */

@@ -43,16 +43,6 @@ export function createTemperatureFieldSchema(unit: TempUnit): z.ZodType<number |
   );
 }
 
-export function getDefaultParameters(recipe: Recipe): BrewParameters {
-  return {
-    doseG: recipe.defaultDoseG,
-    ratio: recipe.defaultRatio,
-    tempC: recipe.tempC,
-    grinderSetting: null,
-    beanId: null,
-  };
-}
-
 export function toSetupFields(
   recipe: Recipe,
   parameters: BrewParameters,

@@ -1,5 +1,5 @@
-import { maxBy } from 'es-toolkit/array/maxBy';
 import { orderBy } from 'es-toolkit/array/orderBy';
+import { mean } from 'es-toolkit/math/mean';
 import { medianBy } from 'es-toolkit/math/medianBy';
 
 import type { CaffeineSettings } from './forecast';
@@ -7,7 +7,7 @@ import { computeNightLevel, NIGHT_DURATION_MS } from './night';
 import type { Intake } from './schema';
 import { toMidSentenceName } from './sentences';
 import type { Night, Trends } from './trends';
-import type { Formatters } from '../formatters';
+import { formatMg, type Formatters } from '../formatters';
 import { HOUR_MS, MINUTE_MS } from '../time';
 
 /** Intakes of one drink whose times of day span at most this long are one habit. */
@@ -52,20 +52,15 @@ function findHabits(nights: readonly Night[]): Habit[] {
   );
 }
 
-/** How many of `highNights` would have been at or below the threshold without `habit`. */
-function countImprovedNights(
-  highNights: readonly Night[],
-  habit: Habit,
-  settings: CaffeineSettings,
-): number {
+/** The level of each of `nights` as it would have been without `habit`. */
+function computeLevelsWithout(habit: Habit, nights: readonly Night[], halfLifeH: number): number[] {
   const removedIntakes = new Set(habit.occurrences.map(({ intake }) => intake));
-  return highNights.filter((night) => {
-    const remainingIntakes = night.intakes.filter((intake) => !removedIntakes.has(intake));
-    return (
-      remainingIntakes.length < night.intakes.length &&
-      computeNightLevel(remainingIntakes, settings.halfLifeH, night.time) <= settings.thresholdMg
-    );
-  }).length;
+  return nights.map(({ intakes, time, valueMg }) => {
+    const remainingIntakes = intakes.filter((intake) => !removedIntakes.has(intake));
+    return remainingIntakes.length === intakes.length
+      ? valueMg
+      : computeNightLevel(remainingIntakes, halfLifeH, time);
+  });
 }
 
 /** One sentence about the logged nights, or `null` before the first of them. */
@@ -88,21 +83,22 @@ export function describeInsight(
     return `${isSingleNight ? 'Last night' : `Each ${period}`} was under ${threshold}.`;
   }
 
-  const best = maxBy(
-    findHabits(highNights).map((habit) => ({
-      habit,
-      nightCount: countImprovedNights(highNights, habit, settings),
-    })),
-    ({ nightCount }) => nightCount,
-  );
-  if (!best || best.nightCount === 0) {
-    const when = isSingleNight ? 'last night' : `on ${highNights.length} ${period}`;
-    return `You were over ${threshold} ${when}. Dropping one usual drink would not have been enough.`;
-  }
+  const outcomes = findHabits(highNights).map((habit) => {
+    const levelsMg = computeLevelsWithout(habit, highNights, settings.halfLifeH);
+    const nightCount = levelsMg.filter((levelMg) => levelMg <= settings.thresholdMg).length;
+    return { habit, nightCount, meanMg: mean(levelsMg) };
+  });
+  const [best] = orderBy(outcomes, ['nightCount', 'meanMg'], ['desc', 'asc']);
+  const summary = `You were over ${threshold} ${isSingleNight ? 'last night' : `on ${highNights.length} ${period}`}.`;
+  if (!best) return summary;
 
   const leadMs = medianBy(best.habit.occurrences, (occurrence) => occurrence.leadMs);
   const usualTime = Math.round((lastNight.time - leadMs) / HABIT_TIME_STEP_MS) * HABIT_TIME_STEP_MS;
-  const drink = `${formatTime(usualTime)} ${toMidSentenceName(best.habit.name)}`;
+  const condition = `Without your ${formatTime(usualTime)} ${toMidSentenceName(best.habit.name)}`;
+  if (best.nightCount === 0) {
+    const actualMg = mean(highNights.map((night) => night.valueMg));
+    return `${summary} ${condition}, you would have been at about ${formatMg(best.meanMg)}, not ${formatMg(actualMg)}.`;
+  }
   const improvedNights = isSingleNight ? 'last night' : `${best.nightCount} more ${period}`;
-  return `Without your ${drink}, ${improvedNights} would have been under ${threshold}.`;
+  return `${condition}, ${improvedNights} would have been under ${threshold}.`;
 }

@@ -5,7 +5,6 @@ import {
   chooseImportFile,
   enterCustomDrink,
   expect,
-  getField,
   getText,
   importRecords,
   launchApp,
@@ -169,10 +168,6 @@ async function tourCaffeine(page: Page, visitScene: VisitScene) {
 
 async function tourBrew(page: Page, visitScene: VisitScene) {
   await openSetup(page, 'Pour over');
-  await pressButton(page, /^Bean, grinder/);
-  await pressButton(page, 'Bean: None');
-  await selectRadio(page, /^Kochere/);
-  await getField(page, 'Dose (g)').scrollIntoViewIfNeeded();
   await pressButton(page, /^Recipe:/);
   await visitScene('recipe-dialog');
   await pressButton(page, 'Cancel');

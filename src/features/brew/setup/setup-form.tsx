@@ -13,11 +13,11 @@ import { createSetupFieldsSchema, toSetupFields } from '../../../domain/brew/bre
 import { NO_BEAN_ID } from '../../../domain/brew/constants';
 import { formatGrams } from '../../../domain/brew/format';
 import type { Recipe } from '../../../domain/brew/recipe-schema';
+import type { BrewSession } from '../../../domain/brew/session-schema';
 import type { BrewParameters } from '../../../domain/brew/setup-schema';
 import { joinDetails } from '../../../domain/formatters';
 import type { Navigation } from '../../../routes';
 import { useBean } from '../../../state/beans';
-import { useRecipeHistory } from '../../../state/brew-sessions';
 import { useSettings } from '../../../state/contexts';
 import { useSaveBrewSetup } from '../../../state/recipes';
 import { useStartBrew } from '../../../state/use-start-brew';
@@ -34,15 +34,16 @@ import { TipCard } from '../tip-card';
 
 interface SetupFormProps {
   recipe: Recipe;
+  /** The recipe's recent sessions, newest first. */
+  history: readonly BrewSession[];
   initialParameters: BrewParameters;
 }
 
-export function SetupForm({ recipe, initialParameters }: SetupFormProps): ReactNode {
+export function SetupForm({ recipe, history, initialParameters }: SetupFormProps): ReactNode {
   const navigation = useNavigation<Navigation>();
   const { tempUnit } = useSettings();
   const startBrew = useStartBrew();
   const saveSetup = useSaveBrewSetup(recipe.id);
-  const history = useRecipeHistory(recipe.id) ?? [];
   const method = recipe.method === 'other' ? null : getMethod(recipe.method);
   const isUserRecipe = !findRecipe(recipe.id);
 

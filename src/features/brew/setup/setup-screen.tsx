@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { SetupForm } from './setup-form';
-import { getDefaultParameters } from '../../../domain/brew/brew-fields';
+import { getInitialParameters } from '../../../domain/brew/initial-parameters';
 import type { Recipe } from '../../../domain/brew/recipe-schema';
 import type { Instant } from '../../../domain/time';
 import type { ScreenProps } from '../../../routes';
+import { useRecipeHistory } from '../../../state/brew-sessions';
 import { useSettings } from '../../../state/contexts';
 import { useBrewSetup, useRecipe } from '../../../state/recipes';
 import { RecordGate } from '../../../ui/record-gate';
@@ -20,14 +21,22 @@ export function SetupScreen({ navigation, route }: ScreenProps<'BrewSetup'>): Re
 function RememberedSetup({ recipe }: { recipe: Recipe & { updatedAt?: Instant } }): ReactNode {
   const storedSetup = useBrewSetup(recipe.id);
   const { tempUnit } = useSettings();
-  if (storedSetup === undefined) return null;
-  // Editing a recipe outdates the values remembered for it.
-  const isCurrent = storedSetup !== null && storedSetup.updatedAt >= (recipe.updatedAt ?? 0);
+  const history = useRecipeHistory(recipe.id);
+  if (storedSetup === undefined || !history) return null;
+  const [latestSession] = history;
+  // The form starts afresh when something outside it changes its initial values.
+  const formKey = [
+    recipe.updatedAt,
+    tempUnit,
+    latestSession?.beanId,
+    latestSession?.grinderSetting,
+  ].join();
   return (
     <SetupForm
-      key={`${recipe.updatedAt} ${tempUnit}`}
+      key={formKey}
       recipe={recipe}
-      initialParameters={isCurrent ? storedSetup : getDefaultParameters(recipe)}
+      history={history}
+      initialParameters={getInitialParameters(recipe, storedSetup, latestSession)}
     />
   );
 }
