@@ -1,5 +1,6 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 interface RecordListProps<T> {
@@ -42,12 +43,17 @@ export function RecordList<T>({
       void list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
-  if (!records) return null;
+  // A hidden list stands still. In a browser its rows measure 0, so it would keep loading more.
+  const isFocused = useIsFocused();
+  const [shownRecords, setShownRecords] = useState(isFocused ? records : undefined);
+  if (isFocused && shownRecords !== records) setShownRecords(records);
+
+  if (!shownRecords) return null;
   return (
     <LegendList
       ref={list}
       contentContainerStyle={CONTENT_STYLE}
-      data={records}
+      data={shownRecords}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
       extraData={renderRow}
       getItemType={getRowType}
@@ -55,7 +61,7 @@ export function RecordList<T>({
       ListEmptyComponent={empty}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={HEADER_STYLE}
-      onEndReached={loadMore}
+      onEndReached={isFocused ? loadMore : undefined}
       onEndReachedThreshold={2}
       recycleItems
       renderItem={({ item }) => renderRow(item)}

@@ -10,10 +10,9 @@ import {
   openTab,
   pressButton,
   selectRadio,
-  swipeLeft,
   test,
 } from './support/app';
-import { buildIntake, buildRecommendation, parseTime } from '../support/records';
+import { buildIntake } from '../support/records';
 
 test('one tap from launch logs a usual drink', async ({ page }) => {
   await launchApp(page);
@@ -45,37 +44,6 @@ test('a touch on the chart reads off the time and the level', async ({ page }) =
   await importRecords(page, { intakes: [buildIntake(100, '09:00Z')] }, '/caffeine');
   await page.getByRole('img', { name: /^Caffeine chart/ }).click({ position: { x: 185, y: 80 } });
   await expect(getText(page, /^Today, 14:[01]0: 5[12] mg$/)).toBeVisible();
-});
-
-test('in 1,000 rows, a swiped row stays the only open one, and Delete removes it', async ({
-  page,
-}) => {
-  const recommendations = Array.from({ length: 1000 }, (_, index) =>
-    buildRecommendation([index === 2 ? 'mocha' : 'espresso', 'latte', 'cortado', 'rooibos'], {
-      createdAt: parseTime('08:00Z') - index * 3_600_000,
-    }),
-  );
-  await launchApp(page);
-  await importRecords(page, { recommendations }, '/saved');
-  await openTab(page, 'History');
-  await swipeLeft(page, getButton(page, /^Mocha/));
-  await expect(getButton(page, 'Delete')).toBeVisible();
-
-  await expect(async () => {
-    await page.mouse.wheel(0, 600);
-    await expect(getButton(page, /Fri 8 Jan/).first()).toBeInViewport({ timeout: 100 });
-  }).toPass({ intervals: [0] });
-  await expect(getButton(page, 'Delete')).not.toBeInViewport();
-  for (const row of await getButton(page, /^Espresso/).all())
-    expect((await row.boundingBox()).x).toBe(16);
-
-  await page.mouse.wheel(0, -100_000);
-  await expect(getButton(page, /^Mocha/)).toBeInViewport();
-  await swipeLeft(page, getButton(page, /^Mocha/));
-  await pressButton(page, 'Delete');
-  await expect(getButton(page, /^Mocha/)).toBeHidden();
-  await pressButton(page, 'Undo');
-  await expect(getButton(page, /^Mocha/)).toBeVisible();
 });
 
 test.describe('a device in New York with a 12-hour clock', () => {

@@ -1,7 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 
 import { DailyTotal } from './daily-total';
 import { IntakeRow } from './intake-row';
@@ -81,6 +81,10 @@ function Dashboard({
   usualDrink?: Portion;
 }): ReactNode {
   const formatters = useFormatters();
+  // The number and the verdict are the answer, so they are painted before the rest is built.
+  const isFirstRender = useDeferredValue(false, true);
+  if (isFirstRender) return <LevelSummary forecast={forecast} />;
+
   const todayIntakes = filterByDay(forecast.intakes, forecast.now);
   const allowance = computeAllowance(forecast, usualDrink?.caffeineMg);
   return (

@@ -33,7 +33,7 @@ export function FittingOffers({ drink, substitutes, forecast }: FittingOffersPro
   const offers = lighterChoices.map((choice) => ({
     ...toLoggableDrink(choice),
     art: drink.art,
-    open: () =>
+    openOffer: () =>
       navigation.navigate('AddIntake', {
         drinkId: drink.id,
         serving: String(choice.servingIndex),
@@ -43,13 +43,17 @@ export function FittingOffers({ drink, substitutes, forecast }: FittingOffersPro
   const substitute = substitutes?.find(({ caffeineMg }) => isAdvisable(forecast, caffeineMg));
   if (substitute) {
     const drinkId = substitute.id;
-    offers.unshift({ ...substitute, drinkId, open: () => navigation.push('Drink', { drinkId }) });
+    offers.unshift({
+      ...substitute,
+      drinkId,
+      openOffer: () => navigation.push('Drink', { drinkId }),
+    });
   }
   if (offers.length === 0) return null;
 
   return (
     <Notice icon={Moon} tone="success" title="Better for tonight">
-      {offers.map(({ drinkId, name, caffeineMg, art, open }) => (
+      {offers.map(({ drinkId, name, caffeineMg, art, openOffer }) => (
         <ListRow
           key={`${drinkId} ${name}`}
           title={name}
@@ -58,7 +62,7 @@ export function FittingOffers({ drink, substitutes, forecast }: FittingOffersPro
             describeSleepVerdict(assessDrinkNow(forecast, caffeineMg).sleep),
           )}
           leading={<DrinkArt art={art} size={40} />}
-          onPress={open}
+          onPress={openOffer}
         />
       ))}
     </Notice>

@@ -5,7 +5,7 @@ import 'echarts/lib/component/markLine';
 
 import { useIsFocused } from '@react-navigation/native';
 import { init as createChart, use as registerExtensions, type ECharts } from 'echarts/core';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
 
 import { CHART_HEIGHT } from './geometry';
@@ -21,7 +21,8 @@ export function TimelineCanvas({
   formatTime,
 }: TimelineProps & { width: number }): ReactNode {
   const { colors } = useUnistyles().theme;
-  const isFocused = useIsFocused();
+  // Deferred, so that a screen coming into view is painted before its chart is drawn.
+  const isFocused = useDeferredValue(useIsFocused(), false);
   const container = useRef<HTMLElement>(null);
   const chart = useRef<ECharts>(null);
 
