@@ -1,4 +1,4 @@
-import { createContext, use, type Context } from 'react';
+import { createContext, use, useState, type Context } from 'react';
 
 import type { Store } from '../data/store';
 import type { Services } from '../domain/services';
@@ -25,4 +25,9 @@ export function useStore(): Store {
 
 export function useSettings(): Settings {
   return useRequiredContext(SettingsContext, 'SettingsContext');
+}
+
+/** The settings as they were on mount. A form's typed text must keep the unit it was typed in. */
+export function useInitialSettings(): Settings {
+  return useState(useSettings())[0];
 }

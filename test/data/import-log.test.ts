@@ -97,3 +97,10 @@ test('erasing all data stops an import that is still writing', async () => {
   ).rejects.toThrow('erased');
   expect(await readSortedNames(store)).toEqual([]);
 });
+
+test('a second import adds nothing after the device has changed time zone', async () => {
+  const store = await openTestStore();
+  await importFile(store, LOG_FILE);
+  setTimeZone('America/New_York');
+  expect((await planImport(store, LOG_FILE)).records.intakes).toEqual([]);
+});

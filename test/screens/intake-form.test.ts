@@ -93,6 +93,25 @@ test('a time more than an hour ahead keeps Save disabled, also after other edits
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
+test('a time out of the window is still refused after another serving is chosen', async () => {
+  await launchApp({ url: 'coffee://caffeine/add?drinkId=latte' });
+  await pickTime('15:30');
+  await pressControl('radio', /^Large/);
+  await pressButton('Save');
+  expect(screen.getByText('Choose a time no more than 1 hour ahead')).toBeOnTheScreen();
+});
+
+test('a volume typed in ml stays in ml if the unit changes before it is saved', async () => {
+  await launchApp();
+  await enterCustomDrink('Cola', '33');
+  await fillField('Volume (ml)', '100');
+  await openTab('Settings');
+  await pressControl('radio', 'fl oz');
+  await openTab('Caffeine');
+  await pressButton('Save');
+  expect(screen.getByText('14:00 · 3.4 fl oz')).toBeOnTheScreen();
+});
+
 test('renaming a ten-day-old intake keeps its time and amount', async () => {
   await launchEditor(buildIntake(450, '2027-01-02T08:15'));
   await fillField('Name', 'Renamed');

@@ -45,3 +45,13 @@ test('a preset shows its source and fills in its fields', async () => {
   expect(screen.getByLabelText(HALF_LIFE)).toHaveDisplayValue('10');
   expect(screen.getByLabelText('Daily limit (mg)')).toHaveDisplayValue('200');
 });
+
+test('"Delete all my data" also removes leftover export files', async () => {
+  const app = await launchSettings();
+  await pressButton('Export backup');
+  expect(app.files.temporaryFileNames).toHaveLength(1);
+  await pressButton('Delete all my data');
+  await pressButton('Delete everything');
+  await screen.findByText('All your data was deleted');
+  expect(app.files.temporaryFileNames).toEqual([]);
+});

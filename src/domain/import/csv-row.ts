@@ -73,7 +73,7 @@ export function parseCsvRow(row: CsvRow, context: RowContext): ParsedRow {
   }
 
   const { columns } = context;
-  const { takenAt, isTimeAssumed } = parseTimestamp(
+  const { takenAt, isTimeAssumed, wallClockMs } = parseTimestamp(
     {
       dateText: getValueCell(row, columns.date),
       timeText: getValueCell(row, columns.time),
@@ -92,6 +92,7 @@ export function parseCsvRow(row: CsvRow, context: RowContext): ParsedRow {
       sipMinutes: parseSipMinutes(getValueCell(row, columns.sipMinutes)),
       ...metadata,
     },
+    wallClockMs,
     warnings: isTimeAssumed ? [...warnings, 'assumedTime'] : warnings,
   };
 }

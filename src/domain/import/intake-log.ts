@@ -23,6 +23,8 @@ export interface IntakeLog {
 
 export interface ParsedRow {
   values: Pick<Intake, 'takenAt' | 'name' | 'caffeineMg'> & Partial<Intake>;
+  /** Replaces `takenAt` in the derived id, so that the id survives a change of time zone. */
+  wallClockMs?: number;
   warnings: RowWarning[];
 }
 
@@ -46,9 +48,9 @@ export async function buildIntakeLog<Row>(
   };
   await visitInBatches(rows, reportProgress, (row, index) => {
     try {
-      const { values, warnings } = parseRow(row);
+      const { values, wallClockMs, warnings } = parseRow(row);
       log.intakes.push({
-        id: values.id ?? deriveId(values),
+        id: values.id ?? deriveId({ ...values, takenAt: wallClockMs ?? values.takenAt }),
         // Not the time of the import, so that an edit made on any device is newer than this copy.
         createdAt: values.createdAt ?? values.takenAt,
         updatedAt: values.updatedAt ?? values.takenAt,

@@ -24,6 +24,13 @@ interface TimestampCells {
   zoneText: string;
 }
 
+interface ParsedTimestamp {
+  takenAt: Instant;
+  isTimeAssumed: boolean;
+  /** For a time without a zone, that time read as UTC, which is the same on every device. */
+  wallClockMs?: number;
+}
+
 /** Rewrites a spreadsheet's serial date ("46328.5") as ISO text, and returns other text as it is. */
 function expandSerialDate(text: string): string {
   if (!SERIAL_DATE_PATTERN.test(text)) return text;
@@ -32,14 +39,17 @@ function expandSerialDate(text: string): string {
   return isoText.replace(Number.isInteger(days) ? /T.*/ : 'Z', '');
 }
 
+function getWallClockMs({ year, monthIndex, day }: ParsedDate, time: ParsedTime): number {
+  return Date.UTC(year, monthIndex, day, time.hour, time.minute, time.second, time.millisecond);
+}
+
 function convertToInstant(date: ParsedDate, time: ParsedTime, zoneText: string): Instant {
   const { year, monthIndex, day } = date;
   const { hour, minute, second, millisecond } = time;
   if (!zoneText)
     return new Date(year, monthIndex, day, hour, minute, second, millisecond).getTime();
 
-  const wallClockMs = Date.UTC(year, monthIndex, day, hour, minute, second, millisecond);
-  const instant = convertFromZone(wallClockMs, zoneText);
+  const instant = convertFromZone(getWallClockMs(date, time), zoneText);
   if (instant === null) {
     throw new ImportError(
       `${quoteValue(zoneText)} isn’t a time zone such as +01:00 or Europe/Paris.`,
@@ -57,10 +67,7 @@ function selectTimeText(date: ParsedDate, timeCell: string, order: DateOrder): s
 }
 
 /** Throws an `ImportError` that names the invalid cell. */
-export function parseTimestamp(
-  cells: TimestampCells,
-  order: DateOrder,
-): { takenAt: Instant; isTimeAssumed: boolean } {
+export function parseTimestamp(cells: TimestampCells, order: DateOrder): ParsedTimestamp {
   const { dateText } = cells;
   if (!dateText) throw new ImportError('The date is missing.');
   if (UNIX_MILLISECONDS_PATTERN.test(dateText)) {
@@ -83,5 +90,5 @@ export function parseTimestamp(
   if (takenAt < 0 || date.year > MAX_YEAR) {
     throw new ImportError(`${quoteValue(dateText)} isn’t between 1970 and ${MAX_YEAR}.`);
   }
-  return { takenAt, isTimeAssumed };
+  return { takenAt, isTimeAssumed, wallClockMs: zoneText ? undefined : getWallClockMs(date, time) };
 }

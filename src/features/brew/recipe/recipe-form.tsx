@@ -3,7 +3,7 @@ import { useSelector } from '@tanstack/react-form';
 import { range } from 'es-toolkit/math/range';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { StepFields } from './step-fields';
 import { METHODS } from '../../../content/methods';
@@ -18,7 +18,7 @@ import {
 } from '../../../domain/brew/recipe-fields';
 import type { Recipe } from '../../../domain/brew/recipe-schema';
 import type { Navigation } from '../../../routes';
-import { useSettings } from '../../../state/contexts';
+import { useInitialSettings } from '../../../state/contexts';
 import { useFeedback } from '../../../state/feedback';
 import { useSaveRecipe } from '../../../state/recipes';
 import { useDeleteRecord } from '../../../state/use-delete-record';
@@ -47,8 +47,7 @@ export function RecipeForm({ original, recipeId }: RecipeFormProps): ReactNode {
   const { showToast } = useFeedback();
   const saveRecipe = useSaveRecipe();
   const deleteRecipe = useDeleteRecord('recipes', 'Recipe deleted');
-  // The typed temperature keeps its unit if Settings changes while this form is open.
-  const [tempUnit] = useState(useSettings().tempUnit);
+  const { tempUnit } = useInitialSettings();
   const schema = createRecipeFieldsSchema(tempUnit);
 
   const form = useAppForm({

@@ -21,7 +21,7 @@ import {
 import type { Intake, Portion } from '../../../domain/caffeine/schema';
 import type { Draft } from '../../../domain/record-schema';
 import type { Instant } from '../../../domain/time';
-import { useServices, useSettings } from '../../../state/contexts';
+import { useInitialSettings, useServices } from '../../../state/contexts';
 import { useForecast } from '../../../state/forecast';
 import { useDiscardGuard } from '../../../state/use-discard-guard';
 import { useFormatters } from '../../../state/use-formatters';
@@ -72,7 +72,7 @@ export function IntakeForm({
 }: IntakeFormProps): ReactNode {
   const navigation = useNavigation();
   const { clock } = useServices();
-  const { volumeUnit } = useSettings();
+  const { volumeUnit } = useInitialSettings();
   const { formatTime } = useFormatters();
   const forecast = useForecast(intake?.id);
   const [source, setSource] = useState<Source>(intake ? 'custom' : 'catalogue');
@@ -103,8 +103,8 @@ export function IntakeForm({
         takenAt: value.takenAt ?? clock.now(),
         sipMinutes: value.sipMinutes,
       };
-      if (!(await onSave(draft, { keepsAsMyDrink: source === 'custom' && value.keepsAsMyDrink })))
-        return;
+      const keepsAsMyDrink = source === 'custom' && value.keepsAsMyDrink;
+      if (!(await onSave(draft, { keepsAsMyDrink }))) return;
       closeScreen();
       onClosed?.();
     },
@@ -159,7 +159,9 @@ export function IntakeForm({
         />
         {isPicking && <DrinkPicker onSelect={applySelection} onEnterCustom={enterCustom} />}
         {shownSelection && <SelectedDrink selection={shownSelection} onChange={applySelection} />}
-        {source === 'custom' && <PortionFieldGroup form={form} fields={PORTION_FIELD_NAMES} />}
+        {source === 'custom' && (
+          <PortionFieldGroup form={form} fields={PORTION_FIELD_NAMES} volumeUnit={volumeUnit} />
+        )}
         {source === 'custom' && !intake && (
           <form.Field name="keepsAsMyDrink">
             {(field) => (

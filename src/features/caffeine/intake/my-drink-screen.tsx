@@ -9,7 +9,7 @@ import {
 } from '../../../domain/caffeine/portion-fields';
 import type { MyDrink } from '../../../domain/caffeine/schema';
 import type { ScreenProps } from '../../../routes';
-import { useSettings } from '../../../state/contexts';
+import { useInitialSettings } from '../../../state/contexts';
 import { useMyDrink, useUpdateMyDrink } from '../../../state/my-drinks';
 import { useDeleteRecord } from '../../../state/use-delete-record';
 import { useDiscardGuard } from '../../../state/use-discard-guard';
@@ -28,7 +28,7 @@ export function MyDrinkScreen({ navigation, route }: ScreenProps<'MyDrink'>): Re
 }
 
 function MyDrinkForm({ drink, onBack }: { drink: MyDrink; onBack: () => void }): ReactNode {
-  const { volumeUnit } = useSettings();
+  const { volumeUnit } = useInitialSettings();
   const updateMyDrink = useUpdateMyDrink();
   const deleteMyDrink = useDeleteRecord('myDrinks', 'Removed from my drinks');
   const schema = createPortionFieldsSchema(volumeUnit, drink);
@@ -49,7 +49,7 @@ function MyDrinkForm({ drink, onBack }: { drink: MyDrink; onBack: () => void }):
         actions={<IconButton label="Delete" icon={Trash} onPress={() => deleteMyDrink(drink.id)} />}
         footer={<form.SubmitButton label="Save" />}
       >
-        <PortionFieldGroup form={form} fields={PORTION_FIELD_NAMES} />
+        <PortionFieldGroup form={form} fields={PORTION_FIELD_NAMES} volumeUnit={volumeUnit} />
         <Caption>Drinks you have already logged stay as they are.</Caption>
       </Screen>
     </form.AppForm>

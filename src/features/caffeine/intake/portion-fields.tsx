@@ -1,13 +1,14 @@
 import { toPortionFields } from '../../../domain/caffeine/portion-fields';
-import { useSettings } from '../../../state/contexts';
+import type { Settings } from '../../../domain/settings/schema';
 import { withFieldGroup } from '../../../ui/form/use-app-form';
 import { Column, Fill, Row } from '../../../ui/layout';
 
 /** Name, caffeine and volume, for any form that has those three fields. */
 export const PortionFieldGroup = withFieldGroup({
   defaultValues: toPortionFields(null, 'ml'),
-  render: function PortionFields({ group }) {
-    const volumeLabel = useSettings().volumeUnit === 'ml' ? 'Volume (ml)' : 'Volume (fl oz)';
+  props: {} as Pick<Settings, 'volumeUnit'>,
+  render: function PortionFields({ group, volumeUnit }) {
+    const volumeLabel = volumeUnit === 'ml' ? 'Volume (ml)' : 'Volume (fl oz)';
     return (
       <Column>
         <group.AppField name="name">{(field) => <field.TextField label="Name" />}</group.AppField>
