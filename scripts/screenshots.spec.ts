@@ -11,7 +11,13 @@ const VARIANTS = {
   'large-text': { viewport: { width: 320, height: 640 }, textScale: 2 },
 } as const;
 
-const README_IMAGES = ['light/results', 'light/dashboard', 'dark/guide', 'dark/trends'];
+const README_IMAGES = [
+  'light/discover',
+  'light/results',
+  'light/dashboard',
+  'dark/guide',
+  'dark/trends',
+];
 const RING_ANIMATION_MS = 1500;
 
 for (const [variant, options] of Object.entries(VARIANTS)) {
