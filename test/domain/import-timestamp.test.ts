@@ -72,6 +72,7 @@ test('assumes local noon for a date without a time', () => {
   expect(parseTimestamp(cells, 'dayFirst')).toEqual({
     takenAt: Date.parse('2026-07-02T11:00Z'),
     isTimeAssumed: true,
+    wallClockMs: Date.UTC(2026, 6, 2, 12),
   });
 });
 

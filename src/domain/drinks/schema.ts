@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { idSchema, instantSchema } from '../record-schema';
-import { preferencesSchema } from '../settings/schema';
 import { GOALS, MOODS, TIMES_OF_DAY } from './questions';
+import { preferencesSchema } from '../settings/schema';
 
 export const favouriteSchema = z.object({
   id: idSchema,
