@@ -1,4 +1,4 @@
-import { of, type Observable } from 'rxjs';
+import type { Observable } from 'rxjs';
 
 import { saveRecord } from './editing';
 import { observePages, observeRecord, type Pages } from './records';
@@ -8,7 +8,7 @@ import type { Draft } from '../domain/record-schema';
 import type { Instant } from '../domain/time';
 
 export function observeBean(store: Store, id: string | null): Observable<Bean | null> {
-  return id === null ? of(null) : observeRecord(store.database.beans, id);
+  return observeRecord(store.database.beans, id);
 }
 
 export function observeBeanPages(

@@ -1,4 +1,4 @@
-import { of, type Observable } from 'rxjs';
+import type { Observable } from 'rxjs';
 
 import { saveRecord } from './editing';
 import { observePages, observeRecord, type Pages } from './records';
@@ -9,7 +9,7 @@ import type { Draft } from '../domain/record-schema';
 import type { Instant } from '../domain/time';
 
 export function observeUserRecipe(store: Store, id: string | null): Observable<UserRecipe | null> {
-  return id === null ? of(null) : observeRecord(store.database.recipes, id);
+  return observeRecord(store.database.recipes, id);
 }
 
 export function observeUserRecipePages(

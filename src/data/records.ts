@@ -1,6 +1,6 @@
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import type { RxCollection, RxDocument } from 'rxdb/plugins/core';
-import { combineLatest, map, type Observable } from 'rxjs';
+import { combineLatest, map, of, type Observable } from 'rxjs';
 
 import type { Store } from './store';
 import { buildTimeQuery, getDocumentTime, omitStorageFields, type TimeQuery } from './time-index';
@@ -55,7 +55,11 @@ export async function findRecord<T>(collection: RxCollection<T>, id: string): Pr
   return document && toRecord<T>(document);
 }
 
-export function observeRecord<T>(collection: RxCollection<T>, id: string): Observable<T | null> {
+export function observeRecord<T>(
+  collection: RxCollection<T>,
+  id: string | null,
+): Observable<T | null> {
+  if (id === null) return of(null);
   return collection.findOne(id).$.pipe(map((document) => document && toRecord<T>(document)));
 }
 

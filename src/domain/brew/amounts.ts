@@ -12,6 +12,11 @@ export function isYieldBased({ ratioBasis }: Basis): boolean {
   return ratioBasis === 'beverageOut';
 }
 
+/** In an espresso recipe, the steps for which this holds are the shot. */
+export function addsWater({ steps }: Pick<Recipe, 'steps'>, stepIndex: number): boolean {
+  return (steps[stepIndex]?.waterFraction ?? 0) > (steps[stepIndex - 1]?.waterFraction ?? 0);
+}
+
 export function getAmountLabel(recipe: Basis): string {
   return isYieldBased(recipe) ? 'Yield' : 'Water';
 }

@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 
-import { isYieldBased } from './amounts';
+import { addsWater, isYieldBased } from './amounts';
 import type { Recipe } from './recipe-schema';
 import type { BrewSession } from './session-schema';
 
@@ -20,10 +20,8 @@ const MIN_MEASURED_SHOT_SECONDS = 5;
 
 const RATIO_VERDICTS = { weak: -1, right: 0, strong: 1 } as const;
 
-export function getPlannedShotSeconds({ steps }: Recipe): number {
-  const shotSteps = steps.filter(
-    (step, index) => step.waterFraction > (steps[index - 1]?.waterFraction ?? 0),
-  );
+export function getPlannedShotSeconds(recipe: Recipe): number {
+  const shotSteps = recipe.steps.filter((_, index) => addsWater(recipe, index));
   return sumBy(shotSteps, (step) => step.seconds);
 }
 

@@ -1,3 +1,4 @@
+import { isYieldBased } from './amounts';
 import type { BeanKind } from './constants';
 import type { Recipe } from './recipe-schema';
 
@@ -32,7 +33,7 @@ interface BrewAmounts {
 
 function getBrewVolumeMl(recipe: Recipe, { doseG, ratio }: BrewAmounts): number {
   const waterG = doseG * ratio;
-  if (recipe.ratioBasis === 'beverageOut') return waterG;
+  if (isYieldBased(recipe)) return waterG;
   return waterG - Math.min(doseG * RETENTION_RATIO[recipe.method], waterG * MAX_RETAINED_FRACTION);
 }
 

@@ -1,7 +1,7 @@
 import { sum } from 'es-toolkit/math/sum';
 
 import type { ActiveBrew } from './active-brew';
-import { computeWaterG, isYieldBased } from './amounts';
+import { addsWater, computeWaterG, isYieldBased } from './amounts';
 import { NO_BEAN_ID } from './constants';
 import { formatDuration, formatGrams, formatRatio } from './format';
 import type { Bean, BrewSession } from './session-schema';
@@ -11,9 +11,8 @@ import { SECOND_MS } from '../time';
 
 /** For espresso only the steps that add yield count, so preparing the basket is not shot time. */
 function measureBrewSeconds({ recipe, timer }: ActiveBrew): number {
-  const fractions = recipe.steps.map((step) => step.waterFraction);
   const stagesMs = timer.completedStagesMs.filter(
-    (_, index) => !isYieldBased(recipe) || (fractions[index] ?? 0) > (fractions[index - 1] ?? 0),
+    (_, index) => !isYieldBased(recipe) || addsWater(recipe, index),
   );
   return Math.round(sum(stagesMs) / SECOND_MS);
 }

@@ -21,7 +21,7 @@ export function filterByDay<T extends Dose>(doses: readonly T[], day: Instant): 
   return doses.filter(({ takenAt }) => takenAt >= dayStart && takenAt < nextDayStart);
 }
 
-export function sumCaffeine(doses: readonly Dose[]): number {
+export function sumCaffeine(doses: readonly Pick<Dose, 'caffeineMg'>[]): number {
   return sumBy(doses, (dose) => dose.caffeineMg);
 }
 

@@ -1,10 +1,10 @@
 import { maxBy } from 'es-toolkit/array/maxBy';
 import { minBy } from 'es-toolkit/array/minBy';
-import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { DateSample } from './date-order';
 import type { IntakeLog } from './intake-log';
 import { countRecords, type RecordSet } from '../backup/backup-format';
+import { sumCaffeine } from '../caffeine/advice';
 import type { Intake } from '../caffeine/schema';
 import type { Settings } from '../settings/schema';
 import type { Instant } from '../time';
@@ -46,7 +46,7 @@ export function summarizeIntakes(intakes: readonly Intake[]): IntakeSummary | nu
   const last = maxBy(intakes, (intake) => intake.takenAt);
   if (!first || !last) return null;
   return {
-    totalMg: sumBy(intakes, (intake) => intake.caffeineMg),
+    totalMg: sumCaffeine(intakes),
     firstTakenAt: first.takenAt,
     lastTakenAt: last.takenAt,
   };

@@ -17,8 +17,6 @@ import { Notice } from '../../ui/notice';
 
 type Change = Partial<BrewParameters>;
 
-const COACHED_SESSION_COUNT = 10;
-
 interface CoachNoticeProps {
   recipe: Recipe;
   /** The recipe's recent sessions, newest first. */
@@ -31,9 +29,7 @@ interface CoachNoticeProps {
 /** The one change that the coach proposes for the next brew of this recipe and bean. */
 export function CoachNotice({ recipe, history, beanId, setup }: CoachNoticeProps): ReactNode {
   const navigation = useNavigation<Navigation>();
-  const sessions = history
-    .filter((session) => session.beanId === beanId)
-    .slice(0, COACHED_SESSION_COUNT);
+  const sessions = history.filter((session) => session.beanId === beanId);
   const advice = suggestAdjustment(recipe, sessions);
   if (!advice) return null;
   return (

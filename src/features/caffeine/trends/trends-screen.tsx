@@ -1,10 +1,10 @@
 import { meanBy } from 'es-toolkit/math/meanBy';
-import { sumBy } from 'es-toolkit/math/sumBy';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useState, type ReactNode } from 'react';
 
 import { BarChart } from './bar-chart';
+import { sumCaffeine } from '../../../domain/caffeine/advice';
 import { describeInsight } from '../../../domain/caffeine/insight';
 import { computeTrends, getTrendsQueryStart, type Trends } from '../../../domain/caffeine/trends';
 import { formatCount, formatMg } from '../../../domain/formatters';
@@ -99,8 +99,8 @@ function PeriodTrends({ dayCount }: { dayCount: number }): ReactNode {
 }
 
 function Sources({ sources }: Pick<Trends, 'sources'>): ReactNode {
-  const totalMg = sumBy(sources, (source) => source.caffeineMg);
-  const otherMg = sumBy(sources.slice(MAX_LISTED_SOURCES), (source) => source.caffeineMg);
+  const totalMg = sumCaffeine(sources);
+  const otherMg = sumCaffeine(sources.slice(MAX_LISTED_SOURCES));
   const rows = sources.slice(0, MAX_LISTED_SOURCES);
   if (otherMg > 0) rows.push({ name: 'Everything else', caffeineMg: otherMg });
   return (
