@@ -48,6 +48,11 @@ export function RecordList<T>({
   const [shownRecords, setShownRecords] = useState(isFocused ? records : undefined);
   if (isFocused && shownRecords !== records) setShownRecords(records);
 
+  // Rows that were still being laid out when the list was hidden must not collapse either.
+  function getLastRowHeight(_record: T, index: number): number {
+    return list.current?.getState().sizeAtIndex(index) ?? ESTIMATED_ROW_HEIGHT;
+  }
+
   if (!shownRecords) return null;
   return (
     <LegendList
@@ -56,6 +61,7 @@ export function RecordList<T>({
       data={shownRecords}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
       extraData={renderRow}
+      getFixedItemSize={!isFocused && Platform.OS === 'web' ? getLastRowHeight : undefined}
       getItemType={getRowType}
       keyExtractor={getKey}
       ListEmptyComponent={empty}

@@ -58,3 +58,16 @@ test('a list that changes while hidden renders no more rows, and is current when
   await openTab(page, 'Saved');
   await expect(getButton(page, /Calm · relax/)).toBeInViewport();
 });
+
+test('a list keeps its scroll position while another tab is open', async ({ page }) => {
+  const row = getButton(page, /Yesterday, 08:00/);
+  await getButton(page, /^Mocha/).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 200);
+    await expect(row).toBeInViewport({ ratio: 1, timeout: 500 });
+  }).toPass({ intervals: [0] });
+  await openTab(page, 'Brew');
+  await expect(getButton(page, 'Beans')).toBeVisible();
+  await openTab(page, 'Saved');
+  await expect(row).toBeInViewport();
+});
